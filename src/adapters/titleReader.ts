@@ -1,0 +1,4 @@
+export interface TitleReader {
+  /** Returns lines on iOS and multi-line blocks on Android. The image must be upright. */
+  recognizeText(imageUri: string): Promise<string[]>;
+}
