@@ -1,0 +1,76 @@
+import type { Size } from '../geometry';
+import { createGrayImage, getPercentile, type GrayImage, MAX_LEVEL } from './grayImage';
+import { selectHandwriting } from './handwriting';
+import { createComponent, findInkComponents, type InkComponent } from './inkComponents';
+import { getInkContrast } from './inkContrast';
+import { findInkRuns, type InkRun } from './inkRuns';
+import { decodeBrightness, encodeInkPng } from './pngCodec';
+import { eraseLine, findPrintedLine, type PrintedLine } from './printedLines';
+import { clamp } from '../viewport/clamp';
+
+const MIN_INK_THRESHOLD = 60;
+const MAX_INK_THRESHOLD = 120;
+/** Ink covers less than 40% of a crop, so this percentile measures the security pattern. */
+const PATTERN_PERCENTILE = 0.6;
+/** The contrast where lines of the pattern cross, relative to `PATTERN_PERCENTILE`. */
+const PATTERN_PEAK_RATIO = 2.8;
+/** A component that nowhere exceeds the threshold by this ratio is a remnant of the pattern. */
+const MIN_PEAK_RATIO = 1.3;
+const MAX_LINE_COUNT = 3;
+const MIN_INK_PIXEL_COUNT = 60;
+const MARGIN_PX = 6;
+
+function getInkThreshold(contrast: GrayImage): number {
+  const patternPeak = PATTERN_PEAK_RATIO * getPercentile(contrast.pixels, PATTERN_PERCENTILE);
+  return clamp(patternPeak, MIN_INK_THRESHOLD, MAX_INK_THRESHOLD);
+}
+
+function separateLines(runs: InkRun[], cropSize: Size) {
+  const lines: PrintedLine[] = [];
+  let remainingRuns = runs;
+  while (lines.length < MAX_LINE_COUNT) {
+    const line = findPrintedLine(remainingRuns, cropSize);
+    if (!line) break;
+    lines.push(line);
+    remainingRuns = eraseLine(remainingRuns, line);
+  }
+  return { lines, remainingRuns };
+}
+
+/** Draws `signature` alone. Coverage rises with contrast from `threshold`, which smooths edges. */
+function renderCoverage(signature: InkComponent, contrast: GrayImage, threshold: number) {
+  const { left, top, right, bottom, runs } = signature;
+  const peakContrasts = runs.map((run) => run.peakContrast);
+  const solidContrast = Math.max(getPercentile(peakContrasts, 0.3), MIN_PEAK_RATIO * threshold);
+  const gain = MAX_LEVEL / (solidContrast - threshold);
+  const coverage = createGrayImage({
+    width: right - left + 2 * MARGIN_PX,
+    height: bottom - top + 2 * MARGIN_PX,
+  });
+  for (const run of runs) {
+    for (let y = run.top; y < run.bottom; y++) {
+      const pixelContrast = contrast.pixels[y * contrast.width + run.x] ?? 0;
+      const index = (y - top + MARGIN_PX) * coverage.width + run.x - left + MARGIN_PX;
+      coverage.pixels[index] = (pixelContrast - threshold) * gain;
+    }
+  }
+  return coverage;
+}
+
+/**
+ * Converts a crop of a title photo to a PNG of its handwriting, as dark ink on white and trimmed.
+ * Returns null if the crop contains no ink.
+ */
+export function cleanSignatureCrop(pngBytes: Uint8Array): Uint8Array | null {
+  const contrast = getInkContrast(decodeBrightness(pngBytes));
+  const threshold = getInkThreshold(contrast);
+  const { lines, remainingRuns } = separateLines(findInkRuns(contrast, threshold), contrast);
+  const components = findInkComponents(remainingRuns).filter(
+    (component) => component.peakContrast >= MIN_PEAK_RATIO * threshold,
+  );
+  const handwriting = selectHandwriting(components, lines, contrast);
+  const signature = createComponent(handwriting.flatMap((component) => component.runs));
+  if (signature.pixelCount < MIN_INK_PIXEL_COUNT) return null;
+
+  return encodeInkPng(renderCoverage(signature, contrast, threshold));
+}
