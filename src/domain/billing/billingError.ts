@@ -1,4 +1,4 @@
-export type BillingErrorReason = 'unreachable' | 'refused' | 'canceled' | 'pending' | 'timeout';
+export type BillingErrorReason = 'unreachable' | 'refused' | 'canceled' | 'pending';
 
 /** A store request that ended without a result. */
 export class BillingError extends Error {
