@@ -1,0 +1,66 @@
+import type { VehicleClues } from './vehicleClues';
+import { listModelNames } from '../../vin/vehicleNames';
+import { findLowestCost } from '../collections';
+import { isAbbreviation, isMisreading } from '../text/abbreviations';
+import { findUnlistedValue } from '../text/findUnlistedValue';
+import { keepLongestMatches, matchTerms, type FieldMatch } from '../text/terms';
+import { LABEL_DISTANCE, measureFieldDistance, type TitlePage } from '../text/titlePage';
+import { findBodies } from '../vocabulary/bodies';
+import { listClassicModelNames } from '../vocabulary/classicModels';
+import { toLookupKey } from '../vocabulary/wordList';
+
+const MIN_TRUNCATED_LENGTH = 3;
+
+function isTruncation(key: string, modelKey: string): boolean {
+  return key.length >= MIN_TRUNCATED_LENGTH && modelKey.startsWith(key);
+}
+
+/** True for a contraction, such as `SLVRDO`, or a misreading. */
+function isVariant(key: string, modelKey: string): boolean {
+  if (key.length < MIN_TRUNCATED_LENGTH || modelKey === '') return false;
+  return isAbbreviation(key, modelKey) || isMisreading(key, modelKey);
+}
+
+/** Returns undefined for a truncation that several models share, such as `COR` on a Chevrolet. */
+function expandTruncation(key: string, modelsByKey: Map<string, string>): string | undefined {
+  const [modelKey, ...otherKeys] = [...modelsByKey.keys()]
+    .filter((candidate) => isTruncation(key, candidate))
+    .sort();
+  const isUnique = modelKey && otherKeys.every((otherKey) => otherKey.startsWith(modelKey));
+  return isUnique ? modelsByKey.get(modelKey) : undefined;
+}
+
+export function extractModel(
+  page: TitlePage,
+  { decodedVin, neighbors }: VehicleClues,
+  make: string,
+): FieldMatch<string> | undefined {
+  const vinModel = decodedVin?.model ?? '';
+  const vinModelKey = toLookupKey(vinModel);
+  const models = [...listClassicModelNames(make), ...listModelNames(make)];
+  const modelsByKey = new Map(models.map((model) => [toLookupKey(model), model]));
+  const candidates = page.terms
+    .filter(({ text, key }) => /^[A-Z\d]/.test(text) && (key === vinModelKey || !findBodies(key)))
+    .map((term) => ({ term, distance: measureFieldDistance(page, 'model', term, neighbors) }));
+
+  const findModel = (maxDistance: number, parseKey: (key: string) => string | undefined) => {
+    const terms = candidates
+      .filter(({ distance }) => distance <= maxDistance)
+      .map(({ term }) => term);
+    return findLowestCost(
+      keepLongestMatches(matchTerms(terms, ({ key }) => parseKey(key))),
+      ({ term }) => measureFieldDistance(page, 'model', term, neighbors),
+    );
+  };
+  const { unrelated, far, sameRow, nearby } = LABEL_DISTANCE;
+  return (
+    findModel(unrelated, (key) => (key === vinModelKey ? vinModel : undefined)) ??
+    findModel(far, (key) =>
+      isTruncation(key, vinModelKey) ? (modelsByKey.get(key) ?? vinModel) : undefined,
+    ) ??
+    findModel(sameRow, (key) => (key.length > 2 ? modelsByKey.get(key) : undefined)) ??
+    findModel(sameRow, (key) => (isVariant(key, vinModelKey) ? vinModel : undefined)) ??
+    (vinModel ? undefined : findModel(nearby, (key) => expandTruncation(key, modelsByKey))) ??
+    findUnlistedValue(page, 'model')
+  );
+}

@@ -1,0 +1,99 @@
+import { findStateAndZip } from './findStateAndZip';
+import type { StateCode } from '../../usStates';
+import {
+  STREET_SUFFIXES,
+  TERMINAL_STREET_SUFFIXES,
+  UNIT_DESIGNATORS,
+  UNNUMBERED_UNIT_DESIGNATORS,
+} from '../vocabulary/addresses';
+import { toLookupKey } from '../vocabulary/wordList';
+
+export interface LinePart {
+  /** `possibleStreet` is a number followed by words, without a common street suffix. */
+  type: 'street' | 'possibleStreet' | 'unit' | 'locality' | 'text';
+  /** The city, for a locality. */
+  text: string;
+  state?: StateCode;
+  zip?: string;
+}
+
+const HOUSE_NUMBER = '(?:[NSEW]\\d+ ?)?[NSEW]?\\d{1,6}(?:-\\d+|-?[A-Z])?(?: 1/2)?';
+const SUFFIX = `(?:${TERMINAL_STREET_SUFFIXES.join('|')})\\b\\.?`;
+const DIRECTION = "(?: (?:[NS][EW]?|[EW]|EXT)\\b(?!['-])\\.?| (?:NORTH|SOUTH|EAST|WEST)$)?";
+const STREET_WORD = "(?:[A-Z][\\w'.-]*|\\d+ ?[A-Z][\\w]*)";
+const ROUTE = '(?:HIGHWAY|HWY|ROUTE|RTE|RT|(?:COUNTY|CO|STATE|FARM|RANCH) (?:ROAD|RD)|CR|FM|SR)';
+const STREET_FORMS = [
+  '(?:P[. ]*[O0][. ]*|POST OFFICE )B[O0]X ?[\\w?]+',
+  '(?:(?:RR|HC|RT|ROUTE|RURAL ROUTE) ?\\d+,? )?BOX ?\\d+\\w?',
+  `${HOUSE_NUMBER} (?:${STREET_WORD} ){0,2}${ROUTE} \\d{1,4}[A-Z]?\\b${DIRECTION}`,
+  `${HOUSE_NUMBER} [NSEW] \\d+ [NSEW]\\b`,
+  `${HOUSE_NUMBER} (?:(?:[NSEW]{1,2} )?\\d{1,3} |(?:${STREET_WORD} ){1,5}?)${SUFFIX}(?: ${SUFFIX}$)?${DIRECTION}`,
+];
+const STREET_PATTERN = new RegExp(`(?:^| )(?:${STREET_FORMS.join('|')})`, 'i');
+const POSSIBLE_STREET_PATTERN = /^[NSEW]?\d{1,6} ?(?:[A-Z]{1,2} ?)?(?:\d+)?[A-Z]{3}[\w '.-]*$/i;
+
+const UNIT =
+  `(?:(?:${UNIT_DESIGNATORS.join('|')})(?:[. #]*[A-Z]?-?\\d[\\w-]{0,4}|[. #]+[A-Z])` +
+  `|# ?\\w{1,5}|${UNNUMBERED_UNIT_DESIGNATORS.join('|')})\\b`;
+const LEADING_UNIT_PATTERN = new RegExp(`^${UNIT}(?:,? ${UNIT})?`, 'i');
+const TRAILING_UNIT_PATTERN = new RegExp(`${UNIT}$`, 'i');
+
+function trimPunctuation(text: string): string {
+  return text.replace(/^[ ,.:-]+|[ ,:-]+$/g, '');
+}
+
+/** True for a street with a rare suffix or a misread house number, such as `L3 W ELM TRL`. */
+function hasStreetShape(text: string): boolean {
+  const words = text.split(' ');
+  const hasSuffix = words.length > 2 && STREET_SUFFIXES.has(toLookupKey(words.at(-1) ?? ''));
+  return POSSIBLE_STREET_PATTERN.test(text) || (hasSuffix && /^[\w?]{0,5}[\d?]\w{0,4} /.test(text));
+}
+
+function splitAroundMatch(match: RegExpExecArray, type: LinePart['type']): LinePart[] {
+  return [
+    ...splitStreets(match.input.slice(0, match.index)),
+    { type, text: match[0].trim() },
+    ...splitStreets(match.input.slice(match.index + match[0].length)),
+  ];
+}
+
+function splitStreets(untrimmedText: string): LinePart[] {
+  const text = trimPunctuation(untrimmedText);
+  if (text === '') return [];
+
+  const leadingUnit = LEADING_UNIT_PATTERN.exec(text);
+  if (leadingUnit) return splitAroundMatch(leadingUnit, 'unit');
+  const street = STREET_PATTERN.exec(text);
+  if (street) return splitAroundMatch(street, 'street');
+  const trailingUnit = /^\S*\d/.test(text) && TRAILING_UNIT_PATTERN.exec(text);
+  if (trailingUnit) return splitAroundMatch(trailingUnit, 'unit');
+
+  if (!hasStreetShape(text)) return [{ type: 'text', text }];
+  return [{ type: 'possibleStreet', text: text.replace(/^(\d+)(?=[A-Z]{3})/, '$1 ') }];
+}
+
+/** Splits the text before a state code into the city and the parts that precede it. */
+function splitCity(text: string): { parts: LinePart[]; city: string } {
+  const trimmedText = trimPunctuation(text);
+  const cityStart = trimmedText.lastIndexOf(',') + 1;
+  const parts = [trimmedText.slice(0, cityStart), trimmedText.slice(cityStart)].flatMap(
+    splitStreets,
+  );
+  const lastPart = parts.at(-1);
+  return lastPart?.type === 'text' && !/\d\d/.test(lastPart.text)
+    ? { parts: parts.slice(0, -1), city: lastPart.text.replace(/\.$/, '') }
+    : { parts, city: '' };
+}
+
+/** Splits `text`, which can span several columns, into address parts and the text around them. */
+export function splitAddressLine(text: string): LinePart[] {
+  const match = findStateAndZip(text);
+  if (!match) return splitStreets(text);
+
+  const { parts, city } = splitCity(text.slice(0, match.startIndex));
+  return [
+    ...parts,
+    { type: 'locality', text: city, state: match.state, zip: match.zip },
+    ...splitAddressLine(text.slice(match.endIndex)),
+  ];
+}

@@ -1,0 +1,54 @@
+/** A title has about 100 lines and 500 words. The limits bound the time spent on other input. */
+const MAX_LINE_COUNT = 400;
+const MAX_LINE_LENGTH = 400;
+const MAX_TEXT_LENGTH = 12_000;
+
+export interface Line {
+  /** A word keeps its case and its trailing punctuation. */
+  words: string[];
+  blockIndex: number;
+}
+
+/** Applied in order, to remove specks and to restore the spaces that OCR drops or inserts. */
+const REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
+  [/[‘’`]/g, "'"],
+  [/[–—]/g, '-'],
+  [/[^A-Za-zÀ-ÖØ-öø-ž0-9.,:'&/#$%()=?@-]+/g, ' '],
+  [/\b(title|document|control|vin|plate) ?#/gi, '$1 NO '],
+  [/ ?([:,])(?!\d{3}(?!\d))|(:)/g, '$1$2 '],
+  [/([a-z]{3}\.?|\bN[Oo]\.)(?=[A-Z]{2}|[A-Z]?\d\d)/g, '$1 '],
+  [/(NUMBER|TITLE ?NO|ODOMETER|READING|MILEAGE|YEAR|\bVIN)(?=[A-Z]?\d)/g, '$1 '],
+  [/(\d)(?=(?:MI|KM)\b|MILES|ACTUAL|NOT|EXEMPT|EXCEEDS)/g, '$1 '],
+  [/\b((?:19|20)\d\d)(?=[A-Z]{3,}\b)/g, '$1 '],
+  [/(\d\d\/\d\d\/(?:19|20)\d\d)/g, ' $1 '],
+  [/\b([OD]') (?=[A-Z])/g, '$1'],
+];
+
+/** Replaces 0 with O in a word that has letters and no other digit, such as `B0X`. */
+function restoreLetters(word: string): string {
+  return /[1-9]|000/.test(word) || !/[A-Z]/.test(word) ? word : word.replace(/0/g, 'O');
+}
+
+function splitWords(text: string): string[] {
+  return REPLACEMENTS.reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+    text,
+  )
+    .split(' ')
+    .map((word) => restoreLetters(word.replace(/^[.,:'-]+(?=\w)/, '')))
+    .filter((word) => /[^.,:']/.test(word));
+}
+
+/** Splits recognized blocks, of one line on iOS and of several on Android, into lines of words. */
+export function splitLines(textBlocks: string[]): Line[] {
+  const lines: Line[] = [];
+  let remainingLength = MAX_TEXT_LENGTH;
+  for (const [blockIndex, block] of textBlocks.slice(0, MAX_LINE_COUNT).entries()) {
+    for (const fullText of block.split(/[\r\n]+/, MAX_LINE_COUNT - lines.length)) {
+      const text = fullText.slice(0, Math.min(MAX_LINE_LENGTH, remainingLength));
+      remainingLength -= text.length;
+      lines.push({ words: splitWords(text), blockIndex });
+    }
+  }
+  return lines.filter(({ words }) => words.length > 0);
+}

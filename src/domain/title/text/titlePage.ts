@@ -1,0 +1,119 @@
+import { listTerms, type Term } from './terms';
+import type { Token } from './tokenizeLines';
+import { MAKES_BY_CODE } from '../vocabulary/makes';
+import type { LabelType } from '../vocabulary/phrases';
+
+export interface TitlePage {
+  tokens: Token[];
+  /** The tokens that are known phrases. */
+  phrases: Token[];
+  /** The terms that no field has claimed. */
+  terms: Term[];
+  /** 1 when values follow their labels in reading order, -1 when labels are printed below them. */
+  valueDirection: 1 | -1;
+}
+
+/** Reference points on the scale of `measureDistance`. */
+export const LABEL_DISTANCE = {
+  sameLine: 0,
+  sameBlock: 0.5,
+  sameColumn: 1,
+  nearby: 2.5,
+  sameRow: 3.5,
+  far: 5,
+  unrelated: 8,
+} as const;
+
+const DISTANCE_PER_COLUMN = 0.5;
+const DISTANCE_PER_FOLLOWING_CELL = 0.25;
+const DISTANCE_PER_PRECEDING_CELL = 0.5;
+
+/** Values that are recognizable without a label, and so reveal on which side labels are. */
+const DIRECTION_PROBES: [LabelType, (token: Token) => boolean][] = [
+  ['vin', ({ key }) => /^(?=.*[A-Z].*[A-Z])(?=.*\d{3}).{11,18}$/.test(key)],
+  ['year', ({ text }) => /^(?:19|20)\d\d$/.test(text)],
+  ['make', ({ key }) => MAKES_BY_CODE.has(key)],
+  ['date', ({ text }) => /^\w\w?\/\w\w\/\w{2,4}$/.test(text)],
+];
+
+function detectValueDirection(tokens: Token[]): 1 | -1 {
+  const votes = DIRECTION_PROBES.map(([labelType, isValue]) => {
+    const label = tokens.find(({ type }) => type === labelType);
+    const value = tokens.find(isValue);
+    const isSameTable = label && value && Math.abs(value.rowIndex - label.rowIndex) <= 3;
+    return isSameTable ? Math.sign(value.cellIndex - label.cellIndex) : 0;
+  });
+  return votes.reduce((sum, vote) => sum + vote) <= -2 ? -1 : 1;
+}
+
+export function createTitlePage(tokens: Token[], partyTokens: Token[]): TitlePage {
+  const excludedTokens = new Set(partyTokens);
+  const vehicleTokens = tokens.filter((token) => !excludedTokens.has(token));
+  return {
+    tokens: vehicleTokens,
+    phrases: tokens.filter(({ type }) => type !== 'word'),
+    terms: listTerms(vehicleTokens),
+    valueDirection: detectValueDirection(vehicleTokens),
+  };
+}
+
+/** Returns `page` without the terms that share a word with one of `matches`. */
+export function excludeMatches(
+  page: TitlePage,
+  matches: ({ term: Term } | undefined)[],
+): TitlePage {
+  const claimedTokens = new Set(matches.flatMap((match) => match?.term.tokens ?? []));
+  const terms = page.terms.filter((term) => !term.tokens.some((token) => claimedTokens.has(token)));
+  return { ...page, terms };
+}
+
+/** Blank cells shift the values of a row, so columns are counted from both of its ends. */
+function countColumnsBetween(label: Token, value: Token): number {
+  const leftOffset = value.columnIndex - label.columnIndex;
+  const rightOffset = leftOffset + label.columnCount - value.columnCount;
+  return Math.min(Math.abs(leftOffset), Math.abs(rightOffset) + 0.5);
+}
+
+/** Estimates from reading order alone how far `value` is printed from `label`. */
+export function measureDistance(page: TitlePage, label: Token, value: Token): number {
+  const cellOffset = value.cellIndex - label.cellIndex;
+  if (cellOffset === 1 && value.lineIndex === label.lineIndex) return LABEL_DISTANCE.sameLine;
+
+  const offset = cellOffset * page.valueDirection;
+  if (offset === 1 && value.blockIndex === label.blockIndex && label.isWholeLine) {
+    return LABEL_DISTANCE.sameBlock;
+  }
+  const distancePerCell = offset > 0 ? DISTANCE_PER_FOLLOWING_CELL : DISTANCE_PER_PRECEDING_CELL;
+  const sequenceDistance = LABEL_DISTANCE.nearby + distancePerCell * Math.abs(offset);
+  if (value.rowIndex !== label.rowIndex + page.valueDirection) return sequenceDistance;
+
+  const columnDistance =
+    LABEL_DISTANCE.sameColumn + DISTANCE_PER_COLUMN * countColumnsBetween(label, value);
+  return Math.min(columnDistance, sequenceDistance, LABEL_DISTANCE.sameRow);
+}
+
+/** Returns the distance from `term` to the nearest label of `labelType`, at most `unrelated`. */
+export function measureLabelDistance(page: TitlePage, labelType: LabelType, term: Term): number {
+  const distances = page.phrases
+    .filter(({ type }) => type === labelType)
+    .map((label) => measureDistance(page, label, term.tokens[0]));
+  return Math.min(LABEL_DISTANCE.unrelated, ...distances);
+}
+
+/**
+ * Like `measureLabelDistance`, but also accepts a term beside one of `neighbors`, since a title
+ * prints the vehicle's values together and their small labels are the first text to be illegible.
+ */
+export function measureFieldDistance(
+  page: TitlePage,
+  labelType: LabelType,
+  term: Term,
+  neighbors: (Term | undefined)[],
+): number {
+  const distances = neighbors.map((neighbor) => {
+    if (!neighbor) return LABEL_DISTANCE.unrelated;
+    const cellCount = Math.abs(term.tokens[0].cellIndex - neighbor.tokens[0].cellIndex);
+    return LABEL_DISTANCE.nearby + DISTANCE_PER_FOLLOWING_CELL * cellCount;
+  });
+  return Math.min(measureLabelDistance(page, labelType, term), ...distances);
+}

@@ -1,0 +1,71 @@
+import { segmentLine, type Segment } from './segmentLine';
+import type { Line } from './splitLines';
+import { ODOMETER_STATUSES, type OdometerStatus } from '../../deal/types';
+import { groupAdjacent } from '../collections';
+import { toLookupKey } from '../vocabulary/wordList';
+
+interface LineSegment extends Segment {
+  /** `text` as a lookup key. */
+  key: string;
+  lineIndex: number;
+  blockIndex: number;
+  isWholeLine: boolean;
+}
+
+/**
+ * A segment with its position in the table that the reading order implies. A cell is a label, a
+ * number or a sequence of alphabetic words. A row is a sequence of labels or of values.
+ */
+export interface Token extends LineSegment {
+  cellIndex: number;
+  rowIndex: number;
+  columnIndex: number;
+  columnCount: number;
+}
+
+type Cell = LineSegment[];
+
+export function getStatus(segment: Segment | undefined): OdometerStatus | undefined {
+  return ODOMETER_STATUSES.find((status) => status === segment?.type);
+}
+
+export function isLabel(segment: Segment | undefined): boolean {
+  return !!segment && segment.type !== 'word' && segment.type !== 'heading' && !getStatus(segment);
+}
+
+function isAlphabeticWord({ type, key }: LineSegment): boolean {
+  return type === 'word' && !/\d/.test(key);
+}
+
+function isSameCell(previous: LineSegment, current: LineSegment): boolean {
+  return previous.lineIndex === current.lineIndex && [previous, current].every(isAlphabeticWord);
+}
+
+/** Counts an alphabetic cell inside a row of labels as an unknown or illegible label. */
+function isLabelCell(cell: Cell, index: number, cells: Cell[]): boolean {
+  const isLabelAt = (offset: number) => isLabel(cells[index + offset]?.[0]);
+  if (isLabelAt(0)) return true;
+  const isBetweenLabels = isLabelAt(-1) && isLabelAt(1) && (isLabelAt(-2) || isLabelAt(2));
+  return isBetweenLabels && cell.every(isAlphabeticWord);
+}
+
+export function tokenizeLines(lines: Line[]): Token[] {
+  const segments = lines.flatMap(({ words, blockIndex }, lineIndex) =>
+    segmentLine(words).map(({ type, text }) => {
+      const isWholeLine = text === words.join(' ');
+      return { type, text, key: toLookupKey(text), lineIndex, blockIndex, isWholeLine };
+    }),
+  );
+  const cells = groupAdjacent(segments, isSameCell).map((cell, cellIndex, allCells) => ({
+    cell,
+    cellIndex,
+    isLabelRow: isLabelCell(cell, cellIndex, allCells),
+  }));
+  const rows = groupAdjacent(cells, (previous, next) => previous.isLabelRow === next.isLabelRow);
+  return rows.flatMap((row, rowIndex) =>
+    row.flatMap(({ cell, cellIndex }, columnIndex) => {
+      const position = { cellIndex, rowIndex, columnIndex, columnCount: row.length };
+      return cell.map((segment) => ({ ...segment, ...position }));
+    }),
+  );
+}
