@@ -44,7 +44,8 @@ export function getOdometerStatement(vehicle: Vehicle): OdometerStatement {
     return {
       prefix: 'Odometer reading: ',
       reading: 'Exempt',
-      suffix: '. The seller states that 49 CFR 580.17 exempts this vehicle from that requirement.',
+      suffix:
+        '. The seller states that this vehicle is exempt from odometer disclosure under 49 CFR 580.17.',
     };
   }
   const distance = vehicle.odometer === null ? '________' : formatInteger(vehicle.odometer);

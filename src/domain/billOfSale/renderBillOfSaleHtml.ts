@@ -1,7 +1,6 @@
 import { listPartyRoles } from '../deal/dealTerms';
 import type { Deal } from '../deal/types';
 import { createStack, type Block } from './layout/blocks';
-import { ALL_DENSITIES, STANDARD_DENSITIES } from './layout/density';
 import { PAGE_HEIGHT_PX, PAGE_WIDTH_PX } from './layout/pageSize';
 import { paginateSections, type Page } from './layout/paginate';
 import { STYLESHEET } from './layout/stylesheet';
@@ -16,12 +15,16 @@ function paginateDeal(deal: Deal, signatureImages: SignatureImages): Page[] {
   // The footer's height does not depend on its page numbers.
   const repeatedBlocks = [createHeader(deal), createFooter(deal.vehicle.vin, 1, 1)];
   const sections = [...createTermSections(deal), createSignatureSection(deal, signatureImages)];
-  // Only a sale between two parties accepts small print in order to stay on one page.
-  const densities = listPartyRoles(deal).length === 2 ? ALL_DENSITIES : STANDARD_DENSITIES;
+  const isTwoPartySale = listPartyRoles(deal).length === 2;
 
-  const pages = paginateSections(sections, repeatedBlocks, densities);
-  if (!deal.hasNotaryPage) return pages;
-  return [...pages, ...paginateSections(createNotarySections(deal), repeatedBlocks, ALL_DENSITIES)];
+  const salePages = paginateSections(sections, {
+    repeatedBlocks,
+    allowsSmallPrint: isTwoPartySale,
+  });
+  const notaryPages = deal.hasNotaryPage
+    ? paginateSections(createNotarySections(deal), { repeatedBlocks, allowsSmallPrint: true })
+    : [];
+  return [...salePages, ...notaryPages];
 }
 
 function renderPage({ blocks, density }: Page, header: Block, footer: Block): string {

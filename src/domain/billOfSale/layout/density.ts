@@ -7,19 +7,16 @@ export interface Density {
 /** Android's WebView and WebKit can enlarge smaller text, which would invalidate its height. */
 const MIN_FONT_SIZE_PX = 9;
 
-export const REGULAR_DENSITY: Density = { textScale: 1, spacingScale: 1 };
-
 /** From loosest to tightest. Spacing shrinks before text does. */
 export const STANDARD_DENSITIES: readonly Density[] = [
-  REGULAR_DENSITY,
+  { textScale: 1, spacingScale: 1 },
   { textScale: 1, spacingScale: 0.75 },
   { textScale: 0.94, spacingScale: 0.7 },
   { textScale: 0.88, spacingScale: 0.6 },
 ];
 
-/** Adds the small print that keeps the longest permitted values on one page. */
-export const ALL_DENSITIES: readonly Density[] = [
-  ...STANDARD_DENSITIES,
+/** Tighter still, to keep the longest permitted values on one page. */
+export const SMALL_PRINT_DENSITIES: readonly Density[] = [
   { textScale: 0.83, spacingScale: 0.55 },
   { textScale: 0.78, spacingScale: 0.5 },
   { textScale: 0.68, spacingScale: 0.4 },

@@ -22,6 +22,7 @@ const GROUPS_BY_CHARACTER = new Map(
 );
 
 const COMBINING_MARK_PATTERN = /[\u0300-\u036f]/g;
+const HYPHEN_BREAK_PATTERN = /(?<=[A-Za-z]-)(?=[A-Za-z])/;
 const INNER_PUNCTUATION_PATTERN = /.[!-/:-@[-`{-~\u00ad\u2000-\u206f].*[A-Za-z0-9]/;
 
 function estimateWidth(text: string, font: Font): number {
@@ -39,29 +40,36 @@ function estimateWidth(text: string, font: Font): number {
  */
 export function estimateLineCount(text: string, font: Font, lineWidthPx: number): number {
   const words = text.normalize('NFD').replace(COMBINING_MARK_PATTERN, '').split(' ');
+  const spaceWidthPx = estimateWidth(' ', font);
   let lineCount = 1;
   let offsetPx = 0;
 
+  function startLine(): void {
+    lineCount += 1;
+    offsetPx = 0;
+  }
+
   function appendUnbreakable(widthPx: number): void {
-    if (offsetPx > 0 && offsetPx + widthPx > lineWidthPx) {
-      lineCount += 1;
-      offsetPx = 0;
-    }
+    if (offsetPx > 0 && offsetPx + widthPx > lineWidthPx) startLine();
     offsetPx += widthPx;
   }
 
-  function appendOverlongWord(word: string): void {
-    if (offsetPx > 0) offsetPx = lineWidthPx;
-    // The engine prefers to break at punctuation, which can leave each line half empty.
-    const widthFactor = INNER_PUNCTUATION_PATTERN.test(word) ? 2 : 1;
-    for (const character of word) appendUnbreakable(estimateWidth(character, font) * widthFactor);
+  function appendOverlongSegment(segment: string): void {
+    if (offsetPx > 0) startLine();
+    // The engine may break at punctuation instead, which can leave each line half empty.
+    const widthFactor = INNER_PUNCTUATION_PATTERN.test(segment) ? 2 : 1;
+    for (const character of segment) {
+      appendUnbreakable(estimateWidth(character, font) * widthFactor);
+    }
   }
 
   for (const word of words) {
-    const wordWidthPx = estimateWidth(word, font);
-    if (wordWidthPx <= lineWidthPx) appendUnbreakable(wordWidthPx);
-    else appendOverlongWord(word);
-    offsetPx += estimateWidth(' ', font);
+    for (const segment of word.split(HYPHEN_BREAK_PATTERN)) {
+      const segmentWidthPx = estimateWidth(segment, font);
+      if (segmentWidthPx <= lineWidthPx) appendUnbreakable(segmentWidthPx);
+      else appendOverlongSegment(segment);
+    }
+    offsetPx += spaceWidthPx;
   }
   return lineCount;
 }

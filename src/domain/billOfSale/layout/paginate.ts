@@ -1,5 +1,5 @@
 import { createStack, type Block } from './blocks';
-import { REGULAR_DENSITY, type Density } from './density';
+import { SMALL_PRINT_DENSITIES, STANDARD_DENSITIES, type Density } from './density';
 import { PAGE_HEIGHT_PX, PAGE_WIDTH_PX } from './pageSize';
 
 /** Stays on one page when it fits on one; otherwise it breaks between its blocks. */
@@ -10,26 +10,34 @@ export interface Page {
   density: Density;
 }
 
+interface PaginationOptions {
+  /** The header and the footer, which take height on every page. */
+  repeatedBlocks: Block[];
+  /** Whether to use small print when that fits everything on one page. */
+  allowsSmallPrint: boolean;
+}
+
 function estimateHeight(blocks: Block[], density: Density): number {
   return createStack(blocks).render({ widthPx: PAGE_WIDTH_PX, density }).heightPx;
 }
 
-function splitIntoPages(sections: Section[], availableHeightPx: number): Page[] {
-  let page: Page = { blocks: [], density: REGULAR_DENSITY };
+function splitIntoPages(sections: Section[], repeatedBlocks: Block[], density: Density): Page[] {
+  const availableHeightPx = PAGE_HEIGHT_PX - estimateHeight(repeatedBlocks, density);
+  let page: Page = { blocks: [], density };
   let usedHeightPx = 0;
   const pages = [page];
 
   function ensureHeight(heightPx: number): void {
     if (usedHeightPx === 0 || usedHeightPx + heightPx <= availableHeightPx) return;
-    page = { blocks: [], density: REGULAR_DENSITY };
+    page = { blocks: [], density };
     usedHeightPx = 0;
     pages.push(page);
   }
 
   for (const section of sections) {
-    ensureHeight(estimateHeight(section, REGULAR_DENSITY));
-    for (const block of section) {
-      const heightPx = estimateHeight([block], REGULAR_DENSITY);
+    const items = section.map((block) => ({ block, heightPx: estimateHeight([block], density) }));
+    ensureHeight(items.reduce((totalPx, item) => totalPx + item.heightPx, 0));
+    for (const { block, heightPx } of items) {
       ensureHeight(heightPx);
       page.blocks.push(block);
       usedHeightPx += heightPx;
@@ -38,19 +46,17 @@ function splitIntoPages(sections: Section[], availableHeightPx: number): Page[] 
   return pages;
 }
 
-/**
- * Returns one page at the first of `densities` at which `sections` fit, or else several pages at
- * the regular density. `repeatedBlocks`, the header and footer, take height on every page.
- */
-export function paginateSections(
-  sections: Section[],
-  repeatedBlocks: Block[],
-  densities: readonly Density[],
-): Page[] {
-  const blocks = sections.flat();
-  const density = densities.find(
-    (candidate) => estimateHeight([...repeatedBlocks, ...blocks], candidate) <= PAGE_HEIGHT_PX,
-  );
-  if (density) return [{ blocks, density }];
-  return splitIntoPages(sections, PAGE_HEIGHT_PX - estimateHeight(repeatedBlocks, REGULAR_DENSITY));
+/** Returns the fewest pages that hold `sections`, at the loosest density that gives that count. */
+export function paginateSections(sections: Section[], options: PaginationOptions): Page[] {
+  const { repeatedBlocks, allowsSmallPrint } = options;
+  const standardPages = STANDARD_DENSITIES.map((density) =>
+    splitIntoPages(sections, repeatedBlocks, density),
+  ).reduce((fewestPages, pages) => (pages.length < fewestPages.length ? pages : fewestPages));
+  if (standardPages.length === 1 || !allowsSmallPrint) return standardPages;
+
+  for (const density of SMALL_PRINT_DENSITIES) {
+    const pages = splitIntoPages(sections, repeatedBlocks, density);
+    if (pages.length === 1) return pages;
+  }
+  return standardPages;
 }

@@ -28,7 +28,7 @@ const TEXT_STYLES = {
 export type TextVariant = keyof typeof TEXT_STYLES;
 type TextRun = string | { boldText: string };
 
-const CHECKBOX_SIZE_PX = 11;
+const CHECKBOX_SIZE_PX = 12;
 const CHECKBOX_GAP_PX = 8;
 /** Pasted text can carry direction overrides, which would reverse the words printed after it. */
 const BIDI_CONTROL_PATTERN = /[\u202a-\u202e\u2066-\u2069]/g;
@@ -53,7 +53,8 @@ export function createText(variant: TextVariant, ...runs: TextRun[]): Block {
   const { tagName, weight, className } = style;
   const classAttribute = className ? ` class="${className}"` : '';
   const text = runs.map(getRunText).join('');
-  const innerHtml = runs.map(renderRun).join('');
+  // An empty paragraph keeps the height of one line.
+  const innerHtml = runs.map(renderRun).join('') || '<br>';
   const isBold = weight === 700 || runs.some((run) => typeof run !== 'string');
 
   return {

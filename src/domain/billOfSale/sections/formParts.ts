@@ -29,9 +29,9 @@ export function addHeading(heading: string, blocks: Block[]): Block {
   ]);
 }
 
-/** Creates a line to complete by hand. */
-export function createBlankLine(): Block {
-  return createStack([createText('value', ''), createRule(BORDERS.regular)]);
+/** Creates a line to complete by hand, with `hint` at its start. */
+export function createBlankLine(hint = ''): Block {
+  return createStack([createSpacer(7), createText('caption', hint), createRule(BORDERS.light)]);
 }
 
 export function addLabel(label: string, blocks: Block[]): Block {

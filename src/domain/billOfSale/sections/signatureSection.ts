@@ -52,18 +52,14 @@ function createSignatureField(
   );
 }
 
-/** Returns a heading, then one block for each pair of `statements`, so the list can span pages. */
+/** Returns one block for each of `statements`, so that a long list can span pages. */
 function createChangeBlocks(statements: string[]): Block[] {
-  if (statements.length === 0) return [];
-
-  const blocks = [addHeading('Changed after signing', [])];
-  for (let index = 0; index < statements.length; index += 2) {
-    const columns = statements
-      .slice(index, index + 2)
-      .map((statement) => ({ content: createText('body', statement) }));
-    blocks.push(createStack([createSpacer(4), createRow(columns, COLUMN_GAP)]));
-  }
-  return blocks;
+  return statements.map((statement, index) => {
+    const text = createText('body', statement);
+    return index === 0
+      ? addHeading('Changed after signing', [text])
+      : createStack([createSpacer(3), text]);
+  });
 }
 
 export function createSignatureSection(deal: Deal, signatureImages: SignatureImages): Section {

@@ -62,12 +62,15 @@ function createVehicleBlocks(vehicle: Vehicle): Block[] {
   return [table, createNotice(formatBrandDisclosure(vehicle.titleBrand))];
 }
 
-/** The federal disclosure asks for an address, so a missing street or city gets a blank line. */
+/** The federal disclosure asks for an address, so its missing parts get blank lines. */
 function createAddressBlocks(party: Party): Block[] {
+  const missingParts = Object.entries({ City: party.city, State: party.state, ZIP: party.zip })
+    .filter(([, value]) => value === '')
+    .map(([label]) => label);
   return [
-    ...(party.address1 === '' ? [createBlankLine()] : []),
+    ...(party.address1 === '' ? [createBlankLine('Street')] : []),
     ...formatAddressLines(party).map((line) => createText('value', line)),
-    ...(party.city === '' ? [createBlankLine()] : []),
+    ...(missingParts.length > 0 ? [createBlankLine(missingParts.join(', '))] : []),
   ];
 }
 
