@@ -1,5 +1,5 @@
 import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
-import { useSharedValue } from 'react-native-reanimated';
+import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 
 import type { CropViewState } from './useCropView';
 import type { Point } from '../../domain/geometry';
@@ -23,6 +23,14 @@ interface Drag {
   target: DragTarget;
   startPoint: Point;
   startView: CropView;
+}
+
+/** Records a tap and returns true, unless it is too soon after the previous one. */
+function acceptTap(lastTapTime: SharedValue<number>): boolean {
+  'worklet';
+  if (Date.now() - lastTapTime.get() < MIN_TAP_INTERVAL_MS) return false;
+  lastTapTime.set(Date.now());
+  return true;
 }
 
 /** One detector covers the viewport, so a pinch works wherever its fingers land. */
@@ -79,9 +87,7 @@ export function useCropGesture({
   const tapGesture = Gesture.Tap()
     .withTestId('crop-tap')
     .onStart(({ x, y }) => {
-      if (Date.now() - lastTapTime.get() < MIN_TAP_INTERVAL_MS) return;
-      lastTapTime.set(Date.now());
-      commitView(focusCrop(getView(), { x, y }, layout));
+      if (acceptTap(lastTapTime)) commitView(focusCrop(getView(), { x, y }, layout));
     });
 
   return Gesture.Race(Gesture.Simultaneous(panGesture, pinchGesture), tapGesture);

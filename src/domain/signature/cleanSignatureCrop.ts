@@ -1,7 +1,9 @@
 import type { Size } from '../geometry';
+import { removeSideBorders } from './borders';
+import { detachCaption, isCaption } from './captions';
 import { createGrayImage, getPercentile, type GrayImage, MAX_LEVEL } from './grayImage';
 import { selectHandwriting } from './handwriting';
-import { createComponent, findInkComponents, type InkComponent } from './inkComponents';
+import { createRegion, findInkComponents, type InkRegion } from './inkComponents';
 import { getInkContrast } from './inkContrast';
 import { findInkRuns, type InkRun } from './inkRuns';
 import { decodeBrightness, encodeInkPng } from './pngCodec';
@@ -37,8 +39,25 @@ function separateLines(runs: InkRun[], cropSize: Size) {
   return { lines, remainingRuns };
 }
 
+function findPenRuns(contrast: GrayImage, threshold: number): InkRun[] {
+  const { lines, remainingRuns } = separateLines(findInkRuns(contrast, threshold), contrast);
+  const components = removeSideBorders(findInkComponents(remainingRuns), contrast, threshold);
+  const candidates = components
+    .filter((component) => component.peakContrast >= MIN_PEAK_RATIO * threshold)
+    .filter((component) => !lines.some((line) => isCaption(component, line)));
+
+  let penRuns = selectHandwriting(candidates, contrast).flatMap(({ runs }) => runs);
+  for (const line of lines) {
+    const captionRuns = components
+      .filter((component) => isCaption(component, line))
+      .flatMap(({ runs }) => runs);
+    penRuns = detachCaption(penRuns, captionRuns, line, contrast);
+  }
+  return penRuns;
+}
+
 /** Draws `signature` alone. Coverage rises with contrast from `threshold`, which smooths edges. */
-function renderCoverage(signature: InkComponent, contrast: GrayImage, threshold: number) {
+function renderCoverage(signature: InkRegion, contrast: GrayImage, threshold: number) {
   const { left, top, right, bottom, runs } = signature;
   const peakContrasts = runs.map((run) => run.peakContrast);
   const solidContrast = Math.max(getPercentile(peakContrasts, 0.3), MIN_PEAK_RATIO * threshold);
@@ -64,12 +83,7 @@ function renderCoverage(signature: InkComponent, contrast: GrayImage, threshold:
 export function cleanSignatureCrop(pngBytes: Uint8Array): Uint8Array | null {
   const contrast = getInkContrast(decodeBrightness(pngBytes));
   const threshold = getInkThreshold(contrast);
-  const { lines, remainingRuns } = separateLines(findInkRuns(contrast, threshold), contrast);
-  const components = findInkComponents(remainingRuns).filter(
-    (component) => component.peakContrast >= MIN_PEAK_RATIO * threshold,
-  );
-  const handwriting = selectHandwriting(components, lines, contrast);
-  const signature = createComponent(handwriting.flatMap((component) => component.runs));
+  const signature = createRegion(findPenRuns(contrast, threshold));
   if (signature.pixelCount < MIN_INK_PIXEL_COUNT) return null;
 
   return encodeInkPng(renderCoverage(signature, contrast, threshold));

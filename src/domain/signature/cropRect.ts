@@ -5,12 +5,12 @@ export const MIN_CROP_WIDTH_PX = 40;
 export const MIN_CROP_HEIGHT_PX = 20;
 
 /** Bounds the time that `cleanSignatureCrop` blocks the JavaScript thread. */
-export const MAX_OUTPUT_PIXEL_COUNT = 56_000;
+export const MAX_OUTPUT_PIXEL_COUNT = 50_000;
 /** Enlarging a small crop before thresholding gives it smoother edges. */
 const MAX_OUTPUT_SCALE = 2;
 
-const INITIAL_WIDTH_RATIO = 0.4;
-const INITIAL_ASPECT_RATIO = 3.2;
+const INITIAL_WIDTH_RATIO = 0.34;
+const INITIAL_ASPECT_RATIO = 3.4;
 /** Titles have their signature lines in the lower half. */
 const INITIAL_CENTER_Y_RATIO = 0.7;
 

@@ -1,43 +1,65 @@
 import type { Size } from '../geometry';
-import { type Bounds, createComponent, type InkComponent } from './inkComponents';
-import { getLineY, type PrintedLine } from './printedLines';
+import { createRegion, type InkRegion } from './inkComponents';
 
-/** How far a caption extends below its line, in multiples of the line's thickness. */
-const MAX_CAPTION_DEPTH = 14;
-/** A component at least this fraction of the tallest one's height is a word or a capital. */
+/** Each ratio is relative to the height of the tallest component. */
 const MIN_WORD_HEIGHT_RATIO = 0.45;
+const MAX_DOT_HEIGHT_RATIO = 0.12;
+const MAX_DOT_DISTANCE_RATIO = 0.3;
+/** More marks than this beside each other are a row of print. */
+const MAX_ACCENTS_PER_ROW = 3;
+/** A mark much fainter than the words is not from the same pen. */
+const MIN_MARK_CONTRAST_RATIO = 0.55;
 
-function getHeight({ top, bottom }: Bounds): number {
-  return bottom - top;
+function overlapsVertically(first: InkRegion, second: InkRegion): boolean {
+  return first.bottom > second.top && first.top < second.bottom;
 }
 
-function isCaption(component: InkComponent, line: PrintedLine): boolean {
-  return component.runs.every(({ x, top, bottom }) => {
-    const lineY = getLineY(line, x);
-    return top >= lineY - line.thickness && bottom <= lineY + MAX_CAPTION_DEPTH * line.thickness;
+/** Returns the larger of the horizontal and vertical gaps between two bounding boxes. */
+function getGap(first: InkRegion, second: InkRegion): number {
+  const gapX = Math.max(first.left - second.right, second.left - first.right);
+  return Math.max(gapX, first.top - second.bottom, second.top - first.bottom);
+}
+
+function touchesCropEdge({ left, top, right, bottom }: InkRegion, cropSize: Size): boolean {
+  return left === 0 || top === 0 || right === cropSize.width || bottom === cropSize.height;
+}
+
+/** Removes what reaches in from above or below the central row, such as another signature. */
+function selectCentralWords(words: InkRegion[], cropSize: Size): InkRegion[] {
+  const getCenterDistance = ({ top, bottom }: InkRegion) =>
+    Math.abs((top + bottom - cropSize.height) / 2);
+  const [centralWord] = [...words].sort(
+    (first, second) => getCenterDistance(first) - getCenterDistance(second),
+  );
+  if (!centralWord) return [];
+  return words.filter(
+    (word) => overlapsVertically(word, centralWord) || !touchesCropEdge(word, cropSize),
+  );
+}
+
+/**
+ * Returns the tall components, which are words and capitals, and the smaller marks that belong to
+ * them: separate letters, dots and accents. Rows of print above and below them are omitted.
+ */
+export function selectHandwriting(components: InkRegion[], cropSize: Size): InkRegion[] {
+  const maxHeight = Math.max(...components.map((component) => component.height));
+  const isWord = ({ height }: InkRegion) => height >= MIN_WORD_HEIGHT_RATIO * maxHeight;
+  const words = selectCentralWords(components.filter(isWord), cropSize);
+  const marks = components.filter((component) => !isWord(component));
+  const wordRegion = createRegion(words.flatMap((word) => word.runs));
+
+  const handwrittenMarks = marks.filter((mark) => {
+    if (mark.peakContrast < MIN_MARK_CONTRAST_RATIO * wordRegion.peakContrast) return false;
+
+    const isNearWords = getGap(mark, wordRegion) <= MAX_DOT_DISTANCE_RATIO * maxHeight;
+    if (overlapsVertically(mark, wordRegion)) {
+      return isNearWords || mark.height > MAX_DOT_HEIGHT_RATIO * maxHeight;
+    }
+    return (
+      isNearWords &&
+      mark.top < wordRegion.top &&
+      marks.filter((other) => overlapsVertically(mark, other)).length <= MAX_ACCENTS_PER_ROW
+    );
   });
-}
-
-function isCutOff({ left, top, right, bottom }: Bounds, { width, height }: Size): boolean {
-  return left === 0 || top === 0 || right === width || bottom === height;
-}
-
-/** Returns the components that are handwriting. */
-export function selectHandwriting(
-  components: InkComponent[],
-  lines: PrintedLine[],
-  cropSize: Size,
-): InkComponent[] {
-  const candidates = components.filter(
-    (component) => !lines.some((line) => isCaption(component, line)),
-  );
-  const minWordHeight = MIN_WORD_HEIGHT_RATIO * Math.max(...candidates.map(getHeight));
-  const words = candidates.filter((component) => getHeight(component) >= minWordHeight);
-  const marks = candidates.filter((component) => getHeight(component) < minWordHeight);
-  const wordBounds = createComponent(words.flatMap((word) => word.runs));
-  const handwrittenMarks = marks.filter(
-    (mark) =>
-      !isCutOff(mark, cropSize) && mark.bottom > wordBounds.top && mark.top < wordBounds.bottom,
-  );
   return [...words, ...handwrittenMarks];
 }

@@ -1,40 +1,41 @@
+import type { Size } from '../geometry';
 import type { InkRun } from './inkRuns';
 
-/** A rectangle in pixels; `right` and `bottom` are exclusive. */
-export interface Bounds {
+/** Runs and their measurements in pixels; `right` and `bottom` are exclusive. */
+export interface InkRegion extends Size {
+  runs: InkRun[];
   left: number;
   top: number;
   right: number;
   bottom: number;
-}
-
-/** An 8-connected region of ink, such as a cursive word or a printed letter. */
-export interface InkComponent extends Bounds {
-  runs: InkRun[];
   pixelCount: number;
   peakContrast: number;
 }
 
-export function createComponent(runs: InkRun[]): InkComponent {
-  const emptyBounds = { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity };
-  const component = { ...emptyBounds, runs, pixelCount: 0, peakContrast: 0 };
-  for (const { x, top, bottom, peakContrast } of runs) {
-    component.left = Math.min(component.left, x);
-    component.top = Math.min(component.top, top);
-    component.right = Math.max(component.right, x + 1);
-    component.bottom = Math.max(component.bottom, bottom);
-    component.pixelCount += bottom - top;
-    component.peakContrast = Math.max(component.peakContrast, peakContrast);
+export function createRegion(runs: InkRun[]): InkRegion {
+  let [left, top, right, bottom] = [Infinity, Infinity, 0, 0];
+  let pixelCount = 0;
+  let peakContrast = 0;
+  for (const run of runs) {
+    if (run.x < left) left = run.x;
+    if (run.x >= right) right = run.x + 1;
+    if (run.top < top) top = run.top;
+    if (run.bottom > bottom) bottom = run.bottom;
+    if (run.peakContrast > peakContrast) peakContrast = run.peakContrast;
+    pixelCount += run.bottom - run.top;
   }
-  return component;
+  const width = right - left;
+  const height = bottom - top;
+  return { runs, left, top, right, bottom, width, height, pixelCount, peakContrast };
 }
 
-export function findInkComponents(runs: InkRun[]): InkComponent[] {
+/** Groups `runs` into 8-connected components, such as a cursive word or a printed letter. */
+export function findInkComponents(runs: InkRun[]): InkRegion[] {
   const runsByColumn: InkRun[][] = [];
   for (const run of runs) (runsByColumn[run.x] ??= []).push(run);
 
   const unvisitedRuns = new Set(runs);
-  const components: InkComponent[] = [];
+  const components: InkRegion[] = [];
   for (const firstRun of runs) {
     if (!unvisitedRuns.delete(firstRun)) continue;
 
@@ -42,11 +43,11 @@ export function findInkComponents(runs: InkRun[]): InkComponent[] {
     const connectedRuns = [firstRun];
     for (const { x, top, bottom } of connectedRuns) {
       for (const neighbor of (runsByColumn[x - 1] ?? []).concat(runsByColumn[x + 1] ?? [])) {
-        const isTouching = neighbor.top <= bottom && neighbor.bottom >= top;
-        if (isTouching && unvisitedRuns.delete(neighbor)) connectedRuns.push(neighbor);
+        if (neighbor.top > bottom || neighbor.bottom < top) continue;
+        if (unvisitedRuns.delete(neighbor)) connectedRuns.push(neighbor);
       }
     }
-    components.push(createComponent(connectedRuns));
+    components.push(createRegion(connectedRuns));
   }
   return components;
 }

@@ -28,3 +28,15 @@ export function findInkRuns({ width, height, pixels }: GrayImage, threshold: num
   }
   return runs;
 }
+
+/** Returns the parts of `run` whose rows satisfy `isInk`. */
+export function filterRunPixels(run: InkRun, isInk: (y: number) => boolean): InkRun[] {
+  const parts: InkRun[] = [];
+  for (let y = run.top; y < run.bottom; y++) {
+    if (!isInk(y)) continue;
+    const lastPart = parts.at(-1);
+    if (lastPart?.bottom === y) lastPart.bottom++;
+    else parts.push({ ...run, top: y, bottom: y + 1 });
+  }
+  return parts;
+}

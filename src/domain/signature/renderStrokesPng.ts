@@ -6,8 +6,8 @@ import { type Stroke, STROKE_WIDTH } from './strokes';
 
 const MARGIN = STROKE_WIDTH / 2 + 4;
 const MAX_PIXELS_PER_POINT = 3;
-/** Bounds the encoding time. A signature printed 2 inches wide still exceeds 250 dpi. */
-const MAX_PIXEL_COUNT = 150_000;
+/** Bounds the encoding time. A signature printed 2 inches wide still has about 300 dpi. */
+const MAX_PIXEL_COUNT = 110_000;
 /** Bounds the drawing time, which is proportional to the area that the pen covers. */
 const MAX_INK_PIXEL_COUNT = 60_000;
 const FLATTENING_TOLERANCE_PX = 0.2;
