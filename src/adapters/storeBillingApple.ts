@@ -1,8 +1,8 @@
+import type { Billing } from './billing';
 import type { StoreKitModule, StoreKitTransaction } from '../../modules/store-billing/storeKit';
 import { BillingError, type BillingErrorReason } from '../domain/billing/billingError';
 import { DAY_MS, type Entitlement, NO_ENTITLEMENT } from '../domain/billing/entitlement';
 import { findPlanId, PLAN_IDS, PRODUCT_IDS } from '../domain/billing/plans';
-import type { Billing } from './billing';
 
 /** The longest billing grace period that App Store Connect offers. */
 const MAX_BILLING_GRACE_MS = 28 * DAY_MS;

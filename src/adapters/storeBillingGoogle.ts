@@ -1,3 +1,4 @@
+import type { Billing } from './billing';
 import {
   type PlayBillingModule,
   type PlayOffer,
@@ -11,7 +12,6 @@ import { BillingError, type BillingErrorReason } from '../domain/billing/billing
 import { type Entitlement, NO_ENTITLEMENT } from '../domain/billing/entitlement';
 import { PLAN_IDS, type PlanId, PRODUCT_IDS } from '../domain/billing/plans';
 import { getNextRenewalDate } from '../domain/billing/renewalDate';
-import type { Billing } from './billing';
 
 const BILLING_PERIODS: Record<PlanId, string> = { yearly: 'P1Y', monthly: 'P1M' };
 

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 
-import { useDependencies } from '../../contexts/DependenciesContext';
-import type { PlanId } from '../../domain/billing/plans';
-import { purchasePlan, restoreEntitlement } from '../../services/billing/subscription';
 import { PURCHASE_NOTICE_IDS, RESTORE_NOTICE_IDS, type StoreNoticeId } from './storeNotices';
 import { useProducts } from './useProducts';
 import { useStoreRequest } from './useStoreRequest';
+import { useDependencies } from '../../contexts/DependenciesContext';
+import type { PlanId } from '../../domain/billing/plans';
+import { purchasePlan, restoreEntitlement } from '../../services/billing/subscription';
 
 export type Checkout = ReturnType<typeof useCheckout>;
 

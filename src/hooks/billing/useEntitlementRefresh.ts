@@ -2,10 +2,10 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
+import { PDF_ALLOWANCE_QUERY_KEY } from './usePdfAllowance';
 import { useDependencies } from '../../contexts/DependenciesContext';
 import { handleStoreError } from '../../services/billing/storeRequest';
 import { refreshEntitlement } from '../../services/billing/subscription';
-import { PDF_ALLOWANCE_QUERY_KEY } from './usePdfAllowance';
 
 /**
  * Refreshes the entitlement cache at launch, on return to the foreground and when the store
