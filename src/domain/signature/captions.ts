@@ -1,21 +1,37 @@
-import { getPercentile, type GrayImage } from './grayImage';
+import type { GrayImage } from './grayImage';
 import { findInkComponents, type InkRegion } from './inkComponents';
 import { filterRunPixels, type InkRun } from './inkRuns';
 import { getLineY, type PrintedLine } from './printedLines';
+import { getMedian, getPercentile } from './statistics';
 
 /** How far a caption extends below its line, in multiples of the line's thickness. */
 const MAX_CAPTION_DEPTH = 14;
+/** How far a printed descender extends below the line, relative to a typical letter. */
+const MAX_LETTER_DEPTH_RATIO = 1.35;
+const MIN_LETTER_COUNT = 3;
 const TYPICAL_CAPTION_PERCENTILE = 0.7;
 const HEAVY_CAPTION_PERCENTILE = 0.98;
 const LIGHT_PEN_PERCENTILE = 0.25;
 const NEIGHBOR_OFFSETS = [-1, 0, 1];
 
-/** Tests whether `region` lies wholly in the strip below `line` where a caption is printed. */
-export function isCaption(region: InkRegion, line: PrintedLine): boolean {
-  return region.runs.every(({ x, top, bottom }) => {
-    const lineY = getLineY(line, x);
-    return top >= lineY - line.thickness && bottom <= lineY + MAX_CAPTION_DEPTH * line.thickness;
-  });
+/** Returns how far `runs` extend below `line`, in pixels. */
+function getDepth(runs: InkRun[], line: PrintedLine): number {
+  return runs.reduce((depth, { x, bottom }) => Math.max(depth, bottom - getLineY(line, x)), 0);
+}
+
+/** Returns the letters printed under `line` and its own remnants, but no handwritten loop. */
+export function findCaption(components: InkRegion[], line: PrintedLine): InkRegion[] {
+  const candidates = components
+    .filter(({ runs }) => runs.every(({ x, top }) => top >= getLineY(line, x) - line.thickness - 1))
+    .map((component) => ({ component, depth: getDepth(component.runs, line) }))
+    .filter(({ depth }) => depth <= MAX_CAPTION_DEPTH * line.thickness);
+  const remnantDepth = line.thickness + 1;
+  const letterDepths = candidates.map(({ depth }) => depth).filter((depth) => depth > remnantDepth);
+  const maxDepth =
+    letterDepths.length >= MIN_LETTER_COUNT
+      ? MAX_LETTER_DEPTH_RATIO * getMedian(letterDepths)
+      : remnantDepth;
+  return candidates.filter(({ depth }) => depth <= maxDepth).map(({ component }) => component);
 }
 
 /** Returns the mean contrast of 3×3 pixels, which grows with a stroke's darkness and width. */
@@ -50,7 +66,7 @@ export function detachCaption(
   );
   if (minPenWeight <= getPercentile(captionWeights, TYPICAL_CAPTION_PERCENTILE)) return penRuns;
 
-  const captionDepth = Math.max(...captionRuns.map((run) => run.bottom - getLineY(line, run.x)));
+  const captionDepth = getDepth(captionRuns, line);
   const isInCaptionRow = (x: number, y: number) => {
     const depth = y - getLineY(line, x);
     return depth > line.thickness && depth <= captionDepth;

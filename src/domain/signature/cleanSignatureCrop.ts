@@ -1,13 +1,14 @@
 import type { Size } from '../geometry';
 import { removeSideBorders } from './borders';
-import { detachCaption, isCaption } from './captions';
-import { createGrayImage, getPercentile, type GrayImage, MAX_LEVEL } from './grayImage';
+import { detachCaption, findCaption } from './captions';
+import { createGrayImage, type GrayImage, MAX_LEVEL } from './grayImage';
 import { selectHandwriting } from './handwriting';
-import { createRegion, findInkComponents, type InkRegion } from './inkComponents';
+import { createRegion, findInkComponents } from './inkComponents';
 import { getInkContrast } from './inkContrast';
 import { findInkRuns, type InkRun } from './inkRuns';
 import { decodeBrightness, encodeInkPng } from './pngCodec';
 import { eraseLine, findPrintedLine, type PrintedLine } from './printedLines';
+import { getPercentile } from './statistics';
 import { clamp } from '../viewport/clamp';
 
 const MIN_INK_THRESHOLD = 60;
@@ -19,7 +20,6 @@ const PATTERN_PEAK_RATIO = 2.8;
 /** A component that nowhere exceeds the threshold by this ratio is a remnant of the pattern. */
 const MIN_PEAK_RATIO = 1.3;
 const MAX_LINE_COUNT = 3;
-const MIN_INK_PIXEL_COUNT = 60;
 const MARGIN_PX = 6;
 
 function getInkThreshold(contrast: GrayImage): number {
@@ -42,23 +42,23 @@ function separateLines(runs: InkRun[], cropSize: Size) {
 function findPenRuns(contrast: GrayImage, threshold: number): InkRun[] {
   const { lines, remainingRuns } = separateLines(findInkRuns(contrast, threshold), contrast);
   const components = removeSideBorders(findInkComponents(remainingRuns), contrast, threshold);
+  const captions = lines.map((line) => ({ line, letters: findCaption(components, line) }));
+  const captionLetters = new Set(captions.flatMap(({ letters }) => letters));
   const candidates = components
     .filter((component) => component.peakContrast >= MIN_PEAK_RATIO * threshold)
-    .filter((component) => !lines.some((line) => isCaption(component, line)));
+    .filter((component) => !captionLetters.has(component));
 
   let penRuns = selectHandwriting(candidates, contrast).flatMap(({ runs }) => runs);
-  for (const line of lines) {
-    const captionRuns = components
-      .filter((component) => isCaption(component, line))
-      .flatMap(({ runs }) => runs);
+  for (const { line, letters } of captions) {
+    const captionRuns = letters.flatMap(({ runs }) => runs);
     penRuns = detachCaption(penRuns, captionRuns, line, contrast);
   }
   return penRuns;
 }
 
-/** Draws `signature` alone. Coverage rises with contrast from `threshold`, which smooths edges. */
-function renderCoverage(signature: InkRegion, contrast: GrayImage, threshold: number) {
-  const { left, top, right, bottom, runs } = signature;
+/** Draws `runs` alone. Coverage rises with contrast from `threshold`, which smooths edges. */
+function renderCoverage(runs: InkRun[], contrast: GrayImage, threshold: number) {
+  const { left, top, right, bottom } = createRegion(runs);
   const peakContrasts = runs.map((run) => run.peakContrast);
   const solidContrast = Math.max(getPercentile(peakContrasts, 0.3), MIN_PEAK_RATIO * threshold);
   const gain = MAX_LEVEL / (solidContrast - threshold);
@@ -78,13 +78,13 @@ function renderCoverage(signature: InkRegion, contrast: GrayImage, threshold: nu
 
 /**
  * Converts a crop of a title photo to a PNG of its handwriting, as dark ink on white and trimmed.
- * Returns null if the crop contains no ink.
+ * Returns null if the crop contains only paper, the security pattern or small print.
  */
 export function cleanSignatureCrop(pngBytes: Uint8Array): Uint8Array | null {
   const contrast = getInkContrast(decodeBrightness(pngBytes));
   const threshold = getInkThreshold(contrast);
-  const signature = createRegion(findPenRuns(contrast, threshold));
-  if (signature.pixelCount < MIN_INK_PIXEL_COUNT) return null;
+  const penRuns = findPenRuns(contrast, threshold);
+  if (penRuns.length === 0) return null;
 
-  return encodeInkPng(renderCoverage(signature, contrast, threshold));
+  return encodeInkPng(renderCoverage(penRuns, contrast, threshold));
 }

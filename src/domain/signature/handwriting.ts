@@ -1,12 +1,16 @@
 import type { Size } from '../geometry';
 import { createRegion, type InkRegion } from './inkComponents';
 
+/** A signature has a component at least this tall or this wide; specks and print do not. */
+const MIN_SIGNATURE_HEIGHT_PX = 20;
+const MIN_SIGNATURE_WIDTH_PX = 120;
+
 /** Each ratio is relative to the height of the tallest component. */
 const MIN_WORD_HEIGHT_RATIO = 0.45;
 const MAX_DOT_HEIGHT_RATIO = 0.12;
 const MAX_DOT_DISTANCE_RATIO = 0.3;
 /** More marks than this beside each other are a row of print. */
-const MAX_ACCENTS_PER_ROW = 3;
+const MAX_MARKS_PER_ROW = 3;
 /** A mark much fainter than the words is not from the same pen. */
 const MIN_MARK_CONTRAST_RATIO = 0.55;
 
@@ -32,19 +36,26 @@ function selectCentralWords(words: InkRegion[], cropSize: Size): InkRegion[] {
     (first, second) => getCenterDistance(first) - getCenterDistance(second),
   );
   if (!centralWord) return [];
-  return words.filter(
-    (word) => overlapsVertically(word, centralWord) || !touchesCropEdge(word, cropSize),
-  );
+
+  const centralRow = words.filter((word) => overlapsVertically(word, centralWord));
+  const isInCentralRow = (word: InkRegion) =>
+    centralRow.some((other) => overlapsVertically(word, other));
+  return words.filter((word) => isInCentralRow(word) || !touchesCropEdge(word, cropSize));
 }
 
 /**
  * Returns the tall components, which are words and capitals, and the smaller marks that belong to
- * them: separate letters, dots and accents. Rows of print above and below them are omitted.
+ * them: separate letters, dots, accents and underlines. Rows of print are omitted.
  */
 export function selectHandwriting(components: InkRegion[], cropSize: Size): InkRegion[] {
   const maxHeight = Math.max(...components.map((component) => component.height));
   const isWord = ({ height }: InkRegion) => height >= MIN_WORD_HEIGHT_RATIO * maxHeight;
   const words = selectCentralWords(components.filter(isWord), cropSize);
+  const hasSignature = words.some(
+    ({ width, height }) => height >= MIN_SIGNATURE_HEIGHT_PX || width >= MIN_SIGNATURE_WIDTH_PX,
+  );
+  if (!hasSignature) return [];
+
   const marks = components.filter((component) => !isWord(component));
   const wordRegion = createRegion(words.flatMap((word) => word.runs));
 
@@ -57,8 +68,7 @@ export function selectHandwriting(components: InkRegion[], cropSize: Size): InkR
     }
     return (
       isNearWords &&
-      mark.top < wordRegion.top &&
-      marks.filter((other) => overlapsVertically(mark, other)).length <= MAX_ACCENTS_PER_ROW
+      marks.filter((other) => overlapsVertically(mark, other)).length <= MAX_MARKS_PER_ROW
     );
   });
   return [...words, ...handwrittenMarks];

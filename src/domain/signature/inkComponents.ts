@@ -8,13 +8,11 @@ export interface InkRegion extends Size {
   top: number;
   right: number;
   bottom: number;
-  pixelCount: number;
   peakContrast: number;
 }
 
 export function createRegion(runs: InkRun[]): InkRegion {
   let [left, top, right, bottom] = [Infinity, Infinity, 0, 0];
-  let pixelCount = 0;
   let peakContrast = 0;
   for (const run of runs) {
     if (run.x < left) left = run.x;
@@ -22,11 +20,10 @@ export function createRegion(runs: InkRun[]): InkRegion {
     if (run.top < top) top = run.top;
     if (run.bottom > bottom) bottom = run.bottom;
     if (run.peakContrast > peakContrast) peakContrast = run.peakContrast;
-    pixelCount += run.bottom - run.top;
   }
   const width = right - left;
   const height = bottom - top;
-  return { runs, left, top, right, bottom, width, height, pixelCount, peakContrast };
+  return { runs, left, top, right, bottom, width, height, peakContrast };
 }
 
 /** Groups `runs` into 8-connected components, such as a cursive word or a printed letter. */

@@ -6,6 +6,7 @@ export interface InkRun {
   top: number;
   bottom: number;
   peakContrast: number;
+  totalContrast: number;
 }
 
 /** Returns the runs of pixels whose contrast exceeds `threshold`, by column and then by row. */
@@ -20,8 +21,9 @@ export function findInkRuns({ width, height, pixels }: GrayImage, threshold: num
       } else if (run) {
         run.bottom = y + 1;
         run.peakContrast = Math.max(run.peakContrast, contrast);
+        run.totalContrast += contrast;
       } else {
-        run = { x, top: y, bottom: y + 1, peakContrast: contrast };
+        run = { x, top: y, bottom: y + 1, peakContrast: contrast, totalContrast: contrast };
         runs.push(run);
       }
     }

@@ -1,12 +1,14 @@
 import type { Size } from '../geometry';
-import { getPercentile } from './grayImage';
 import type { InkRun } from './inkRuns';
+import { getMedian } from './statistics';
 
 /** A ruled line of the form, whose center is at `y = intercept + slope * x`. */
 export interface PrintedLine {
   intercept: number;
   slope: number;
   thickness: number;
+  /** The typical `totalContrast` of the line's runs. */
+  totalContrast: number;
 }
 
 type LineEquation = Pick<PrintedLine, 'intercept' | 'slope'>;
@@ -21,6 +23,8 @@ const MAX_CENTER_ERROR_PX = 0.8;
 const MIN_LENGTH_RATIO = 0.35;
 /** A row of printed text also has aligned runs, but in shorter segments. */
 const MIN_SEGMENT_LENGTH_PX = 14;
+const EDGE_TOLERANCE_PX = 1.25;
+const MAX_CONTRAST_VARIATION = 1.35;
 
 export function getLineY({ intercept, slope }: LineEquation, x: number): number {
   return intercept + slope * x;
@@ -86,15 +90,19 @@ export function findPrintedLine(runs: InkRun[], cropSize: Size): PrintedLine | n
   const lineRuns = selectLineRuns(thinRuns, line, MAX_CENTER_ERROR_PX);
   if (lineRuns.length < MIN_LENGTH_RATIO * cropSize.width) return null;
 
-  const runHeights = lineRuns.map((run) => run.bottom - run.top);
-  return { ...line, thickness: getPercentile(runHeights, 0.5) };
+  return {
+    ...line,
+    thickness: getMedian(lineRuns.map((run) => run.bottom - run.top)),
+    totalContrast: getMedian(lineRuns.map((run) => run.totalContrast)),
+  };
 }
 
-/** Removes the runs that lie within `line`. A run that a pen stroke extends is kept whole. */
+/** Removes the runs of `line`, except those that a pen stroke extends or darkens. */
 export function eraseLine(runs: InkRun[], line: PrintedLine): InkRun[] {
-  const maxDistance = line.thickness / 2 + 1.25;
-  return runs.filter(({ x, top, bottom }) => {
+  const maxDistance = line.thickness / 2 + EDGE_TOLERANCE_PX;
+  return runs.filter(({ x, top, bottom, totalContrast }) => {
     const lineY = getLineY(line, x);
-    return top < lineY - maxDistance || bottom > lineY + maxDistance;
+    const isDarkened = totalContrast > MAX_CONTRAST_VARIATION * line.totalContrast;
+    return isDarkened || top < lineY - maxDistance || bottom > lineY + maxDistance;
   });
 }

@@ -119,8 +119,18 @@ export function resizeCrop(
   const widthChange = (isLeft ? -translation.x : translation.x) / transform.scale;
   const heightChange = (isTop ? -translation.y : translation.y) / transform.scale;
   const visibleRect = getVisibleRect(transform, layout);
-  const w = clamp(cropRect.w + widthChange, MIN_CROP_WIDTH_PX, visibleRect.w);
-  const h = clamp(cropRect.h + heightChange, MIN_CROP_HEIGHT_PX, visibleRect.h);
+  const widthToEdge = isLeft ? cropRect.x + cropRect.w : layout.imageSize.width - cropRect.x;
+  const heightToEdge = isTop ? cropRect.y + cropRect.h : layout.imageSize.height - cropRect.y;
+  const w = clamp(
+    cropRect.w + widthChange,
+    MIN_CROP_WIDTH_PX,
+    Math.min(widthToEdge, visibleRect.w),
+  );
+  const h = clamp(
+    cropRect.h + heightChange,
+    MIN_CROP_HEIGHT_PX,
+    Math.min(heightToEdge, visibleRect.h),
+  );
   const x = isLeft ? cropRect.x + cropRect.w - w : cropRect.x;
   const y = isTop ? cropRect.y + cropRect.h - h : cropRect.y;
   return revealCrop({ cropRect: { x, y, w, h }, transform }, layout);
