@@ -1,4 +1,6 @@
+import { Camera, CameraView, type BarcodeType } from 'expo-camera';
 import type { ComponentType } from 'react';
+import { StyleSheet } from 'react-native';
 
 /** `license` is a PDF417 barcode; `vin` is any symbology that door-jamb labels use. */
 export type BarcodeKind = 'license' | 'vin';
@@ -17,3 +19,29 @@ export interface BarcodeScanner {
   /** A live camera view that fills its parent. */
   Camera: ComponentType<BarcodeCameraProps>;
 }
+
+const BARCODE_TYPES: Record<BarcodeKind, BarcodeType[]> = {
+  license: ['pdf417'],
+  vin: ['code39', 'code128', 'datamatrix', 'qr', 'pdf417'],
+};
+
+function BarcodeCamera({ barcodeKind, isTorchOn, onScan, onError }: BarcodeCameraProps) {
+  return (
+    <CameraView
+      style={StyleSheet.absoluteFill}
+      enableTorch={isTorchOn}
+      barcodeScannerSettings={{ barcodeTypes: BARCODE_TYPES[barcodeKind] }}
+      // On Android `data` is a display value, which for a license can be only the name.
+      onBarcodeScanned={({ raw, data }) => onScan(raw ?? data)}
+      onMountError={({ message }) => onError(new Error(message))}
+    />
+  );
+}
+
+export const deviceBarcodeScanner: BarcodeScanner = {
+  async requestPermission() {
+    const permission = await Camera.requestCameraPermissionsAsync();
+    return permission.granted;
+  },
+  Camera: BarcodeCamera,
+};

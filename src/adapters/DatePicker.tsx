@@ -1,4 +1,8 @@
-import type { ReactNode } from 'react';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+
+import { formatIsoDate, parseIsoDate } from '../domain/calendarDate';
 
 /** The system's date picker, which is open while the component is mounted. */
 export interface DatePickerProps {
@@ -14,3 +18,52 @@ export interface DatePickerProps {
   /** Called when Android's dialog closes, after `onChange` if a date was chosen. */
   onClose(): void;
 }
+
+function AndroidDatePicker({ isoDate, onChange, onClose }: DatePickerProps) {
+  const openDialog = useEffectEvent(() => {
+    DateTimePickerAndroid.open({
+      mode: 'date',
+      value: parseIsoDate(isoDate),
+      onValueChange(_event, date) {
+        onChange(formatIsoDate(date));
+        onClose();
+      },
+      onDismiss: onClose,
+      onError: onClose,
+    });
+  });
+
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss('date');
+  }, []);
+
+  return null;
+}
+
+function IosDatePicker(props: DatePickerProps) {
+  return props.renderSheet(
+    <DateTimePicker
+      mode="date"
+      display="inline"
+      value={parseIsoDate(props.isoDate)}
+      locale={props.locale}
+      themeVariant={props.colorScheme}
+      accentColor={props.accentColor}
+      onValueChange={(_event, date) => props.onChange(formatIsoDate(date))}
+      style={styles.calendar}
+    />,
+  );
+}
+
+export function DeviceDatePicker(props: DatePickerProps) {
+  return Platform.OS === 'android' ? (
+    <AndroidDatePicker {...props} />
+  ) : (
+    <IosDatePicker {...props} />
+  );
+}
+
+const styles = StyleSheet.create({
+  calendar: { alignSelf: 'center' },
+});

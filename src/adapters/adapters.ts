@@ -8,6 +8,7 @@ import type { FilePicker } from './filePicker';
 import type { FileStore } from './fileStore';
 import type { ImageEditor } from './imageEditor';
 import type { KeyValueStore } from './keyValueStore';
+import type { NativeAppearance } from './nativeAppearance';
 import type { PdfPrinter } from './pdfPrinter';
 import type { PdfViewProps } from './PdfView';
 import type { PhotoPicker } from './photoPicker';
@@ -19,6 +20,10 @@ import type { TitleReader } from './titleReader';
 export interface Adapters {
   openDatabase(): Promise<Database>;
   createUuid(): string;
+  /** Themes the keyboard and the system's dialogs: `Appearance.setColorScheme` on a phone. */
+  setNativeAppearance(appearance: 'system' | 'light' | 'dark'): void;
+  /** Sets the appearance of the system's own controls, such as the keyboard and pickers. */
+  setNativeAppearance(appearance: NativeAppearance): void;
   barcodeScanner: BarcodeScanner;
   billing: Billing;
   filePicker: FilePicker;

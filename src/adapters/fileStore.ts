@@ -1,3 +1,5 @@
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+
 export interface DirectoryEntry {
   name: string;
   isDirectory: boolean;
@@ -38,3 +40,62 @@ export interface FileStore {
   openForReading(uri: string): Promise<FileReadHandle>;
   openForWriting(uri: string): Promise<FileWriteHandle>;
 }
+
+function prepareDestination(uri: string): File {
+  const file = new File(uri);
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+  return file;
+}
+
+function deleteIfExists(entry: File | Directory): void {
+  if (entry.exists) entry.delete();
+}
+
+export const deviceFileStore: FileStore = {
+  getDocumentUri: (relativePath) => Paths.join(Paths.document, relativePath),
+  getCacheUri: (relativePath) => Paths.join(Paths.cache, relativePath),
+  getAvailableByteCount: async () => Paths.availableDiskSpace,
+  hasFile: async (uri) => new File(uri).exists,
+  readBytes: async (uri) => new File(uri).bytes(),
+  readBase64: async (uri) => new File(uri).base64(),
+  writeFile: async (uri, content) => prepareDestination(uri).write(content),
+  deleteFile: async (uri) => deleteIfExists(new File(uri)),
+  deleteDirectory: async (uri) => deleteIfExists(new Directory(uri)),
+
+  async listDirectory(uri) {
+    const directory = new Directory(uri);
+    const entries = directory.exists ? directory.list() : [];
+    return entries.map((entry) => ({ name: entry.name, isDirectory: entry instanceof Directory }));
+  },
+
+  async copyFile(sourceUri, destinationUri) {
+    await new File(sourceUri).copy(prepareDestination(destinationUri), { overwrite: true });
+  },
+
+  async moveFile(sourceUri, destinationUri) {
+    await new File(sourceUri).move(prepareDestination(destinationUri), { overwrite: true });
+  },
+
+  async openForReading(uri) {
+    const file = new File(uri);
+    const handle = file.open(FileMode.ReadOnly);
+    return {
+      byteCount: file.size,
+      async readBytes(offset, length) {
+        handle.offset = offset;
+        return handle.readBytes(length);
+      },
+      closeFile: async () => handle.close(),
+    };
+  },
+
+  async openForWriting(uri) {
+    const file = new File(uri);
+    file.create({ intermediates: true, overwrite: true });
+    const handle = file.open(FileMode.WriteOnly);
+    return {
+      appendBytes: async (bytes) => handle.writeBytes(bytes),
+      closeFile: async () => handle.close(),
+    };
+  },
+};
