@@ -79,9 +79,9 @@ export function analyzeTitleText(textBlocks: string[]): TitleAnalysis {
     body: body?.value,
     color: color?.value,
     odometer: odometer?.value,
-    odometerUnit: odometer && extractOdometerUnit(page, odometer.term),
-    odometerStatus: extractOdometerStatus(page, odometer?.term),
-    titleNumber: extractTitleNumber(numbers, vin?.term),
+    odometerUnit: odometer && extractOdometerUnit(page, odometer.term.tokens[0]),
+    odometerStatus: extractOdometerStatus(page, odometer?.term.tokens[0]),
+    titleNumber: extractTitleNumber(numbers),
     titleState: extractTitleState(lines, seller.sellerState),
     ...seller,
   });

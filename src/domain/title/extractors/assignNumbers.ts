@@ -1,4 +1,4 @@
-import { MIN_PRE_STANDARD_VIN_LENGTH } from '../../vin/vinFormat';
+import { MIN_PRE_STANDARD_VIN_LENGTH, VIN_LENGTH } from '../../vin/vinFormat';
 import { keepLongestMatches, matchTerms, type Term } from '../text/terms';
 import { LABEL_DISTANCE, measureDistance, type TitlePage } from '../text/titlePage';
 import type { Token } from '../text/tokenizeLines';
@@ -30,8 +30,8 @@ export function isIdentifier({ text, key }: Term): boolean {
 }
 
 function rateReading(term: Term): number {
-  if (parseReading(term) === undefined) return MISMATCH;
-  const penaltiesByLength = [MISMATCH, 3.5, 1, 0.5, 0.75, -0.5, -0.5, 2];
+  if (parseReading(term) === undefined || /^0\d$/.test(term.key)) return MISMATCH;
+  const penaltiesByLength = [MISMATCH, 3.5, 1, 0, 0.25, -0.25, -0.25, 2];
   return penaltiesByLength[term.key.replace(/\D/g, '').length] ?? MISMATCH;
 }
 
@@ -41,9 +41,14 @@ function rateWeight(term: Term): number {
   return weight < 10_000 ? -0.5 : 2;
 }
 
+function rateAmount({ text, key }: Term): number {
+  if (/\$|\.\d\d$/.test(text)) return -2;
+  return /^\d{2,6}$/.test(key) ? 0.75 : MISMATCH;
+}
+
 function rateIdentifier(term: Term): number {
   if (!isIdentifier(term)) return MISMATCH;
-  if (/[A-Z].*[A-Z].*[A-Z].*[A-Z].*[A-Z]/.test(term.key)) return 3;
+  if (term.key.length > VIN_LENGTH || term.key.replace(/\d/g, '').length >= 5) return 3;
   return term.key.length > 6 ? 0 : 1.5;
 }
 
@@ -58,11 +63,13 @@ function rateVin({ key, text }: Term): number {
 const SHAPE_RATERS: Partial<Record<PhraseType, (term: Term) => number>> = {
   vin: rateVin,
   odometer: rateReading,
+  odometerStatus: (term) => rateReading(term) + 2.5,
   weight: rateWeight,
+  amount: rateAmount,
   titleNumber: rateIdentifier,
   documentNumber: rateIdentifier,
   // Unlike the title number, these cells are often blank.
-  otherIdentifier: (term) => rateIdentifier(term) + 0.25,
+  otherIdentifier: (term) => rateIdentifier(term) + 0.9,
   plate: ({ key }) => (/^(?=.*[A-Z]).{4,8}$/.test(key) ? 0 : 3.5),
   count: ({ key }) => (/^\d{1,2}$/.test(key) ? 1 : MISMATCH),
   date: ({ key }) => (/^(?:\d{4})?(?:19|20)\d\d$/.test(key) ? 0.5 : MISMATCH),

@@ -3,10 +3,16 @@ import { listModelNames } from '../../vin/vehicleNames';
 import { findLowestCost } from '../collections';
 import { isAbbreviation, isMisreading } from '../text/abbreviations';
 import { findUnlistedValue } from '../text/findUnlistedValue';
-import { keepLongestMatches, matchTerms, type FieldMatch } from '../text/terms';
-import { LABEL_DISTANCE, measureFieldDistance, type TitlePage } from '../text/titlePage';
+import { keepLongestMatches, matchTerms, type FieldMatch, type Term } from '../text/terms';
+import {
+  LABEL_DISTANCE,
+  measureFieldDistance,
+  measureLabelDistance,
+  type TitlePage,
+} from '../text/titlePage';
 import { findBodies } from '../vocabulary/bodies';
 import { listClassicModelNames } from '../vocabulary/classicModels';
+import { COLORS_BY_CODE } from '../vocabulary/colors';
 import { toLookupKey } from '../vocabulary/wordList';
 
 const MIN_TRUNCATED_LENGTH = 3;
@@ -30,6 +36,23 @@ function expandTruncation(key: string, modelsByKey: Map<string, string>): string
   return isUnique ? modelsByKey.get(modelKey) : undefined;
 }
 
+/** Rejects noise, body codes and a color code at its label: `SIL` is Silver or Silverado. */
+function canBeModel(page: TitlePage, { text, key, tokens: [token] }: Term): boolean {
+  const isColor =
+    COLORS_BY_CODE.has(key) &&
+    measureLabelDistance(page, 'color', token) < measureLabelDistance(page, 'model', token);
+  return /^[A-Z\d]/.test(text) && !isColor && !findBodies(key);
+}
+
+/** Beside a blank model cell, other text looks like the model. The VIN's model rules most out. */
+function findUnlistedModel(page: TitlePage, vinModel: string): FieldMatch<string> | undefined {
+  const match = findUnlistedValue(page, 'model');
+  if (!match || vinModel === '') return match;
+  const isInline =
+    measureLabelDistance(page, 'model', match.term.tokens[0]) === LABEL_DISTANCE.sameLine;
+  return isInline || match.term.key[0] === toLookupKey(vinModel)[0] ? match : undefined;
+}
+
 export function extractModel(
   page: TitlePage,
   { decodedVin, neighbors }: VehicleClues,
@@ -40,7 +63,7 @@ export function extractModel(
   const models = [...listClassicModelNames(make), ...listModelNames(make)];
   const modelsByKey = new Map(models.map((model) => [toLookupKey(model), model]));
   const candidates = page.terms
-    .filter(({ text, key }) => /^[A-Z\d]/.test(text) && (key === vinModelKey || !findBodies(key)))
+    .filter((term) => term.key === vinModelKey || canBeModel(page, term))
     .map((term) => ({ term, distance: measureFieldDistance(page, 'model', term, neighbors) }));
 
   const findModel = (maxDistance: number, parseKey: (key: string) => string | undefined) => {
@@ -61,6 +84,6 @@ export function extractModel(
     findModel(sameRow, (key) => (key.length > 2 ? modelsByKey.get(key) : undefined)) ??
     findModel(sameRow, (key) => (isVariant(key, vinModelKey) ? vinModel : undefined)) ??
     (vinModel ? undefined : findModel(nearby, (key) => expandTruncation(key, modelsByKey))) ??
-    findUnlistedValue(page, 'model')
+    findUnlistedModel(page, vinModel)
   );
 }

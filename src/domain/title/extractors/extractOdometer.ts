@@ -1,42 +1,81 @@
 import { parseReading, type NumberAssignment } from './assignNumbers';
 import type { OdometerUnit } from '../../deal/types';
+import { getStatus } from '../text/segmentLine';
 import { matchTerms, type FieldMatch, type Term } from '../text/terms';
-import type { TitlePage } from '../text/titlePage';
-import { getStatus, type Token } from '../text/tokenizeLines';
+import {
+  getNextToken,
+  LABEL_DISTANCE,
+  measureLabelDistance,
+  type TitlePage,
+} from '../text/titlePage';
+import type { Token } from '../text/tokenizeLines';
+
+/** A shorter number can as well be a weight or a count. */
+const MIN_DISTINCTIVE_DIGIT_COUNT = 5;
 
 function parseUnit(token: Token | undefined): OdometerUnit | undefined {
   if (/^(?:KMS?|KILOMET(?:ER|RE)S)$/.test(token?.key ?? '')) return 'km';
   return /^(?:MI|[MH]ILES)$/.test(token?.key ?? '') ? 'miles' : undefined;
 }
 
-export function getNextToken(page: TitlePage, term: Term): Token | undefined {
-  return page.tokens[page.tokens.indexOf(term.tokens[0]) + term.tokens.length];
-}
-
-/** True for `37,304 MILES`, and for `37304 ACTUAL` where no other number precedes on the line. */
+/** True for `37,304 MILES` and `37304 ACTUAL`. */
 function hasMileageSuffix(page: TitlePage, term: Term): boolean {
   const [token] = term.tokens;
-  const nextToken = getNextToken(page, term);
+  const nextToken = getNextToken(page, token);
   if (nextToken?.lineIndex !== token.lineIndex) return false;
   const status = getStatus(nextToken);
-  return !!parseUnit(nextToken) || (!!status && status !== 'exempt' && term.key.length > 4);
+  return (
+    !!parseUnit(nextToken) ||
+    (!!status &&
+      status !== 'exempt' &&
+      (term.isIsolated || term.key.length >= MIN_DISTINCTIVE_DIGIT_COUNT))
+  );
+}
+
+/** True when `EXEMPT`, not `term`, fills the odometer's cell. */
+function isDisplacedByExemption(page: TitlePage, term: Term): boolean {
+  const distance = measureLabelDistance(page, 'odometer', term.tokens[0]);
+  const isShortNumber = term.key.length < MIN_DISTINCTIVE_DIGIT_COUNT;
+  return page.phrases.some(
+    (phrase) =>
+      phrase.key === 'EXEMPT' &&
+      (measureLabelDistance(page, 'odometer', phrase) < distance ||
+        (isShortNumber && distance > LABEL_DISTANCE.sameColumn)),
+  );
+}
+
+/** Where the label is illegible, accepts the only unexplained number with a reading's shape. */
+function listUnlabeledReadings(page: TitlePage, unassigned: Term[]): Term[] {
+  const firstLabel = page.phrases.find(({ type }) => type === 'odometer' || type === 'owner');
+  const readings = unassigned.filter(
+    ({ text, isIsolated, tokens }) =>
+      isIsolated &&
+      /^\d{2,3},?\d{3}$/.test(text) &&
+      firstLabel?.type === 'owner' &&
+      tokens[0].cellIndex < firstLabel.cellIndex,
+  );
+  return readings.length === 1 ? readings : [];
 }
 
 export function extractOdometer(
   page: TitlePage,
-  { assigned }: NumberAssignment,
+  { assigned, unassigned }: NumberAssignment,
 ): FieldMatch<number> | undefined {
   const suffixedReading = matchTerms(page.terms, parseReading).find(({ term }) =>
     hasMileageSuffix(page, term),
   );
   const labeledTerms = assigned
-    .filter(({ labelType }) => labelType === 'odometer')
+    .filter(({ labelType }) => labelType === 'odometer' || labelType === 'odometerStatus')
     .map(({ term }) => term);
-  return suffixedReading ?? matchTerms(labeledTerms, parseReading)[0];
+  const readings = matchTerms(
+    [...labeledTerms, ...listUnlabeledReadings(page, unassigned)],
+    parseReading,
+  );
+  return suffixedReading ?? readings.find(({ term }) => !isDisplacedByExemption(page, term));
 }
 
 /** Returns the unit that follows `reading`, or else the one that the odometer's label names. */
-export function extractOdometerUnit(page: TitlePage, reading: Term): OdometerUnit | undefined {
+export function extractOdometerUnit(page: TitlePage, reading: Token): OdometerUnit | undefined {
   const isLabeledInMiles = page.phrases.some(({ key }) => key.endsWith('MILES'));
   return parseUnit(getNextToken(page, reading)) ?? (isLabeledInMiles ? 'miles' : undefined);
 }

@@ -1,14 +1,13 @@
-import { getNextToken } from './extractOdometer';
 import type { OdometerStatus } from '../../deal/types';
 import { findLowestCost } from '../collections';
-import type { Term } from '../text/terms';
+import { getStatus } from '../text/segmentLine';
 import {
+  getNextToken,
   LABEL_DISTANCE,
-  measureDistance,
   measureLabelDistance,
   type TitlePage,
 } from '../text/titlePage';
-import { getStatus, type Token } from '../text/tokenizeLines';
+import type { Token } from '../text/tokenizeLines';
 
 /** `E` is absent: it means "exempt" in some states and "exceeds" in others. */
 const STATUSES_BY_COMMON_CODE: Partial<Record<string, OdometerStatus>> = {
@@ -18,91 +17,84 @@ const STATUSES_BY_COMMON_CODE: Partial<Record<string, OdometerStatus>> = {
   N: 'not_actual',
   NAM: 'not_actual',
 };
-const MAX_CELLS_FROM_READING = 30;
+const MARKER_PATTERN = /^(?:(\S{1,2}) |(\w?)[-=.]|(\w)(?=ACTUAL|NOT|EXEMPT|EXCEEDS|MILEAGE))/;
+const MAX_CELL_DISTANCE = 40;
+const MAX_CELLS_BETWEEN_OPTIONS = 2;
 
-/** Returns the legend code or misread checkbox that directly precedes `phrase` on its line. */
-function findMarker(page: TitlePage, phrase: Token): string | undefined {
-  const joinedMarker =
-    /^(\w) ?[-=]/.exec(phrase.text) ?? /^(\w)\W*(?:ACTUAL|NOT|EX)/.exec(phrase.text);
-  if (joinedMarker) return joinedMarker[1];
-
-  const precedingText = page.tokens
-    .filter(
-      ({ lineIndex, cellIndex }) => lineIndex === phrase.lineIndex && cellIndex < phrase.cellIndex,
-    )
-    .map(({ text }) => text)
-    .join(' ');
-  return /(?:^| )\(?(\w)[\w)]?(?<!MI|KM)[ =.-]*(?:MILEAGE)?$|(=)/i
-    .exec(precedingText)
-    ?.slice(1)
-    .find(Boolean);
+/** Returns the legend code or misread checkbox that starts `phrase`. */
+function findMarker(phrase: Token): string | undefined {
+  return MARKER_PATTERN.exec(phrase.text)?.[0].replace(/\W/g, '');
 }
 
-/** True for a legend entry, a checkbox option or a fragment of a sentence. */
-function isBoilerplate(page: TitlePage, phrase: Token, reading: Term | undefined): boolean {
-  if (phrase.lineIndex === reading?.tokens[0].lineIndex) return false;
-  return /^[a-z]|\b[a-z]+\.$/.test(phrase.text) || findMarker(page, phrase) !== undefined;
+function countCellsBetween(first: Token, second: Token): number {
+  return Math.abs(first.cellIndex - second.cellIndex);
+}
+
+/** True for a legend entry, a checkbox option, a sentence's end or part of the assignment form. */
+function isBoilerplate(page: TitlePage, phrase: Token): boolean {
+  const followsAssignmentHeading = page.phrases.some(
+    ({ type, cellIndex }) => type === 'assignmentHeading' && cellIndex < phrase.cellIndex,
+  );
+  const isSentencePart = /^[a-z]{2}|\b[a-z]+\.$/.test(phrase.text);
+  return followsAssignmentHeading || isSentencePart || findMarker(phrase) !== undefined;
 }
 
 /** True when `phrase` is one of a list of different statuses, whose checkboxes OCR dropped. */
 function isListedOption(phrase: Token, phrases: Token[]): boolean {
   return phrases.some(
-    ({ type, cellIndex }) => type !== phrase.type && Math.abs(cellIndex - phrase.cellIndex) <= 2,
+    (other) =>
+      other.type !== phrase.type && countCellsBetween(other, phrase) <= MAX_CELLS_BETWEEN_OPTIONS,
   );
 }
 
-function findPrintedStatus(page: TitlePage, reading: Term | undefined): Token | undefined {
-  const labels = page.phrases.filter(
-    ({ type }) => type === 'odometer' || type === 'odometerStatus',
-  );
-  const anchor = reading?.tokens[0] ?? labels[0];
-  const phrases = page.phrases.filter(
-    (phrase) => getStatus(phrase) && !isBoilerplate(page, phrase, reading),
-  );
-  const countCells = (phrase: Token) =>
-    anchor ? Math.abs(phrase.cellIndex - anchor.cellIndex) : 0;
-  const isAtLabel = (phrase: Token) =>
-    labels.some(
-      (label) =>
-        label.type === 'odometer' &&
-        measureDistance(page, label, phrase) <= LABEL_DISTANCE.sameColumn,
+function findPrintedStatus(page: TitlePage, reading: Token | undefined): Token | undefined {
+  const statuses = page.phrases.filter(getStatus);
+  const sameLineStatus = statuses.find((phrase) => phrase.lineIndex === reading?.lineIndex);
+  if (sameLineStatus) return sameLineStatus;
+
+  const values = statuses
+    .filter((phrase) => !isBoilerplate(page, phrase))
+    .filter((phrase, _, phrases) => !isListedOption(phrase, phrases));
+  if (!reading)
+    return (
+      values.find(({ type }) => type === 'exempt') ??
+      values.find(
+        (phrase) =>
+          !/[a-z]/.test(phrase.text) ||
+          measureLabelDistance(page, 'odometerStatus', phrase) <= LABEL_DISTANCE.sameRow,
+      )
     );
-  const values = phrases.filter(
-    (phrase) =>
-      !isListedOption(phrase, phrases) ||
-      (reading ? countCells(phrase) === 1 : phrase.type === 'exempt' && isAtLabel(phrase)),
+
+  const anchors = [reading, ...page.phrases.filter(({ type }) => type === 'odometerStatus')];
+  return findLowestCost(
+    values,
+    (phrase) => Math.min(...anchors.map((anchor) => countCellsBetween(anchor, phrase))),
+    MAX_CELL_DISTANCE,
   );
-  const exemption = reading ? undefined : values.find(({ key }) => key === 'EXEMPT');
-  return exemption ?? findLowestCost(values, countCells, MAX_CELLS_FROM_READING);
 }
 
 /** Resolves a code after the reading or at the status label, by the title's legend if it has one. */
-function findCodedStatus(page: TitlePage, reading: Term | undefined): OdometerStatus | undefined {
-  const labeledCode = page.terms.find(
-    (term) =>
-      term.key.length <= 3 &&
-      measureLabelDistance(page, 'odometerStatus', term) <= LABEL_DISTANCE.sameColumn,
+function findCodedStatus(page: TitlePage, reading: Token): OdometerStatus | undefined {
+  const labeledCode = page.tokens.find(
+    (token) =>
+      token.key.length <= 3 &&
+      measureLabelDistance(page, 'odometerStatus', token) <= LABEL_DISTANCE.sameColumn,
   );
-  const codes = [reading && getNextToken(page, reading), labeledCode?.tokens[0]]
-    .filter(
-      (token) =>
-        !page.phrases.some((phrase) => getStatus(phrase) && phrase.lineIndex === token?.lineIndex),
-    )
-    .map((token) => token?.text.replace(/\W/g, ''));
-  return [reading?.key.replace(/\d/g, ''), ...codes]
-    .map((code) => {
-      if (!code) return undefined;
-      const legendEntry = page.phrases.find(
-        (phrase) => getStatus(phrase) && findMarker(page, phrase) === code,
-      );
-      return getStatus(legendEntry) ?? STATUSES_BY_COMMON_CODE[code];
-    })
+  const legend = new Map(
+    page.phrases.filter(getStatus).map((phrase) => [findMarker(phrase), getStatus(phrase)]),
+  );
+  return [
+    reading.key.replace(/\d/g, ''),
+    getNextToken(page, reading)?.key.replace(/.*\d.*/, ''),
+    labeledCode?.key,
+  ]
+    .map((code) => (code ? (legend.get(code) ?? STATUSES_BY_COMMON_CODE[code]) : undefined))
     .find(Boolean);
 }
 
 export function extractOdometerStatus(
   page: TitlePage,
-  reading: Term | undefined,
+  reading: Token | undefined,
 ): OdometerStatus | undefined {
-  return getStatus(findPrintedStatus(page, reading)) ?? findCodedStatus(page, reading);
+  return getStatus(findPrintedStatus(page, reading)) ?? (reading && findCodedStatus(page, reading));
 }

@@ -1,19 +1,32 @@
-import { hasItem, isLender, listItems, type TitleParty } from '../parties/groupParties';
 import { splitCoOwners } from '../parties/partyNames';
+import { hasAddress, hasItem, isLender, listItems, type TitleParty } from '../parties/titleParty';
 import type { TitleFields } from '../titleFields';
 
-function findOwner(parties: TitleParty[]): TitleParty | undefined {
-  const namedParties = parties.filter((party) => hasItem(party, 'name'));
-  const labeledOwners = namedParties.filter(({ role }) => role === 'owner');
-  const hasAddress = (party: TitleParty) => hasItem(party, 'street') || hasItem(party, 'locality');
-  const isPossibleOwner = (party: TitleParty) => hasAddress(party) && !isLender(party);
-  return (
-    labeledOwners.find(isPossibleOwner) ??
-    // The owner's label can be absent, illegible or read after the address.
-    namedParties.find((party) => party.role === 'unlabeled' && isPossibleOwner(party)) ??
-    labeledOwners[0] ??
-    parties.find((party) => party.role === 'owner' && hasAddress(party))
+const MAX_LINES_FROM_OWNER_LABEL = 3;
+
+function countLinesBetween(first: TitleParty, second: TitleParty): number {
+  return Math.min(
+    ...first.items.flatMap((item) =>
+      second.items.map((other) => Math.abs(item.lineIndex - other.lineIndex)),
+    ),
   );
+}
+
+function findOwner(parties: TitleParty[]): TitleParty | undefined {
+  const possibleOwners = parties.filter(
+    (party) => hasItem(party, 'name') && hasAddress(party) && !isLender(party),
+  );
+  const completeOwner = possibleOwners.find(({ role }) => role === 'owner');
+  if (completeOwner) return completeOwner;
+
+  // The owner's label can be absent, illegible or read after the address. An unlabeled mail-to
+  // address is printed above the owner's, for a window envelope.
+  const unlabeledParty = possibleOwners.filter(({ role }) => role === 'unlabeled').at(-1);
+  const partialOwner = parties.find(({ role, items }) => role === 'owner' && items.length > 1);
+  if (!partialOwner || !unlabeledParty) return partialOwner ?? unlabeledParty;
+  const isAtOwnerLabel =
+    countLinesBetween(partialOwner, unlabeledParty) <= MAX_LINES_FROM_OWNER_LABEL;
+  return isAtOwnerLabel ? unlabeledParty : partialOwner;
 }
 
 /** Returns the owner's names, as printed, and address. Unmatched fields are undefined. */

@@ -14,7 +14,7 @@ export interface StateAndZip {
 const STATES_BY_NAME = new Map(STATE_CODES.map((code) => [STATE_NAMES[code].toUpperCase(), code]));
 const STATE_AND_ZIP_PATTERN = new RegExp(
   `(\\b(?:${[...STATES_BY_NAME.keys()].join('|')})|[A-Z]{2}|\\b(?:[A-Z]\\d|\\d[A-Z])\\b)[., ]*` +
-    `((?:\\d|\\b[A-Z?])[\\dA-Z?]{4})(?: ?- ?([\\dA-Z?]{1,5})|(\\d{4})| (\\d{4})$|([\\d?]))?(?![\\w?])`,
+    `((?:\\d|\\b[A-Z])[\\dA-Z?%]{4})(?: ?- ?([\\dA-Z?]{1,5})|(\\d{4})| (\\d{4})$|([\\d?]))?(?![\\w?])`,
   'gi',
 );
 const DIGITS_BY_MISREAD: Partial<Record<string, string>> = {

@@ -1,7 +1,7 @@
 import { isBusinessName, isNameLine, removeAnnotations, splitNameColumns } from './partyNames';
 import { splitAddressLine, type LinePart } from './splitAddressLine';
 import { isStateCode } from '../../usStates';
-import type { NonEmptyArray } from '../collections';
+import { groupAdjacent, type NonEmptyArray } from '../collections';
 import { groupWordRuns } from '../text/terms';
 import { isLabel, type Token } from '../text/tokenizeLines';
 import type { PartyLabelType } from '../vocabulary/phrases';
@@ -75,16 +75,16 @@ function isOtherFieldValue(run: Run, tokens: Token[]): boolean {
   return label?.lineIndex === run[0].lineIndex && isLabel(label) && !isPartyLabel;
 }
 
-/** Keeps a `possibleStreet` only where a locality follows it that no other street precedes. */
-function confirmStreets(items: PartyItem[]): PartyItem[] {
-  return items.flatMap((item, index) => {
+/** Keeps a `possibleStreet` only before a locality, in a section that otherwise lacks a street. */
+function confirmStreets(section: PartyItem[]): PartyItem[] {
+  const localities = section.filter(({ type }) => type === 'locality');
+  const lacksStreet = localities.length > section.filter(({ type }) => type === 'street').length;
+  return section.flatMap((item) => {
     if (item.type !== 'possibleStreet') return [item];
-    const followingTypes = items
-      .slice(index + 1)
-      .filter(({ lineIndex }) => lineIndex - item.lineIndex <= MAX_LINES_FROM_STREET_TO_LOCALITY)
-      .map(({ type }) => type);
-    const countType = (type: string) => followingTypes.filter((other) => other === type).length;
-    return countType('locality') > countType('street') ? [{ ...item, type: 'street' }] : [];
+    const precedesLocality = localities
+      .map(({ lineIndex }) => lineIndex - item.lineIndex)
+      .some((lineGap) => lineGap >= 0 && lineGap <= MAX_LINES_FROM_STREET_TO_LOCALITY);
+    return lacksStreet && precedesLocality ? [{ ...item, type: 'street' }] : [];
   });
 }
 
@@ -110,6 +110,7 @@ export function listPartyItems(tokens: Token[]): PartyItem[] {
       items.push({ ...part, tokens: partTokens, lineIndex, blockIndex });
     };
     const labelType = getPartyLabelType(run[0]);
+    if (run[0].type === 'noLien') addItem({ type: 'none', text: run[0].text });
     if (labelType) {
       hasColumns = lineIndex === labelLineIndex;
       labelLineIndex = lineIndex;
@@ -124,5 +125,5 @@ export function listPartyItems(tokens: Token[]): PartyItem[] {
       }
     }
   }
-  return confirmStreets(items);
+  return groupAdjacent(items, (_, item) => !getPartyLabelType(item)).flatMap(confirmStreets);
 }

@@ -1,7 +1,13 @@
 import { findBodies } from '../vocabulary/bodies';
 import { COLORS_BY_CODE } from '../vocabulary/colors';
 import { MAKES_BY_CODE } from '../vocabulary/makes';
-import { BUSINESS_SUFFIXES, FORM_WORDS, LENDER_WORDS, TRADE_WORDS } from '../vocabulary/nameWords';
+import {
+  BUSINESS_SUFFIXES,
+  FORM_WORDS,
+  LENDER_WORDS,
+  SENTENCE_WORDS,
+  TRADE_WORDS,
+} from '../vocabulary/nameWords';
 import { toLookupKey } from '../vocabulary/wordList';
 
 const CONNECTOR = '\\(?(?:AND ?[/I]? ?OR|&/OR|AND|OR)\\)?';
@@ -12,7 +18,9 @@ const ANNOTATION_PATTERNS = [
   /\b(?:(?:AS )?JOINT TENAN|TENANTS (?:IN|BY)|(?:WITH )?(?:FULL )?RIGHTS? (?:OF|TO) SURV).*/i,
   /(?:^(?:C\/O|ATTN|DBA|TOD:)| TOD(?= \S+ \S+)| DBA\b).*/i,
   // Dates, customer numbers and list numbering.
-  /\S*\d[\d/-]{4}\S*|^\(?\d[.):]* /g,
+  /\S*\d[\d/,-]{4}\S*| \d+$|^\(?\d[.):]+ /g,
+  // Brands, from a neighboring column.
+  / (?:(?:REBUILT|SALVAGE|RECONSTRUCTED|FLOOD DAMAGE|LEMON LAW BUYBACK) ?)+$/,
   // Legend entries, such as `S-SALVAGE` and `W = FLOOD`.
   /(?:^| )(?:\w ?=.*|([A-Z]) ?- ?\1[A-Z]+\b|\w ?-$)/g,
 ];
@@ -49,12 +57,15 @@ export function removeAnnotations(text: string): string {
 
 /** True when `text` has the shape of one or two names and is no other value of a title. */
 export function isNameLine(text: string): boolean {
-  if (isBusinessName(text)) return true;
+  if (isBusinessName(text) || /^(?:ESTATE|CITY|TOWN|COUNTY) OF \w/.test(text)) return true;
   const key = toLookupKey(text);
   if (MAKES_BY_CODE.has(key) || COLORS_BY_CODE.has(key) || findBodies(key)) return false;
 
   const wordKeys = listWordKeys(text);
-  if (/[$%=#]|\d.*\d|\b\d\b/.test(text) || wordKeys.some((word) => FORM_WORDS.has(word)))
+  if (
+    /[$%=#:]|\d.*\d|\b\d\b/.test(text) ||
+    wordKeys.some((word) => FORM_WORDS.has(word) || SENTENCE_WORDS.has(word))
+  )
     return false;
   return wordKeys.length > 1
     ? key.length > 4 && wordKeys.some((word) => word.length > 2)
@@ -74,7 +85,7 @@ export function splitNameColumns(text: string): string[] {
     (key, index) => key === keys[0] && keys[index + 1] === keys[1],
     (key, index) =>
       isBusinessEnd(keys[index - 1]) && !isBusinessEnd(key) && !/^(?:OF|AND|)$/.test(key),
-    (_, index) => /,$/.test(words[index] ?? '') && /,/.test(words.slice(0, index).join('')),
+    (_, index) => /,$/.test(words[index] ?? '') && !isBusinessEnd(keys[index + 1]),
     (_, index) => isLenderName(text) && hasConnector(words[index - 1] ?? ''),
     (key, index) => isLenderName(text) && (key === 'FIRST' || index === lenderWordIndex - 1),
   ];

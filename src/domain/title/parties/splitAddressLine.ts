@@ -17,24 +17,27 @@ export interface LinePart {
   zip?: string;
 }
 
-const HOUSE_NUMBER = '(?:[NSEW]\\d+ ?)?[NSEW]?\\d{1,6}(?:-\\d+|-?[A-Z])?(?: 1/2)?';
-const SUFFIX = `(?:${TERMINAL_STREET_SUFFIXES.join('|')})\\b\\.?`;
-const DIRECTION = "(?: (?:[NS][EW]?|[EW]|EXT)\\b(?!['-])\\.?| (?:NORTH|SOUTH|EAST|WEST)$)?";
-const STREET_WORD = "(?:[A-Z][\\w'.-]*|\\d+ ?[A-Z][\\w]*)";
-const ROUTE = '(?:HIGHWAY|HWY|ROUTE|RTE|RT|(?:COUNTY|CO|STATE|FARM|RANCH) (?:ROAD|RD)|CR|FM|SR)';
-const STREET_FORMS = [
-  '(?:P[. ]*[O0][. ]*|POST OFFICE )B[O0]X ?[\\w?]+',
-  '(?:(?:RR|HC|RT|ROUTE|RURAL ROUTE) ?\\d+,? )?BOX ?\\d+\\w?',
-  `${HOUSE_NUMBER} (?:${STREET_WORD} ){0,2}${ROUTE} \\d{1,4}[A-Z]?\\b${DIRECTION}`,
-  `${HOUSE_NUMBER} [NSEW] \\d+ [NSEW]\\b`,
-  `${HOUSE_NUMBER} (?:(?:[NSEW]{1,2} )?\\d{1,3} |(?:${STREET_WORD} ){1,5}?)${SUFFIX}(?: ${SUFFIX}$)?${DIRECTION}`,
-];
-const STREET_PATTERN = new RegExp(`(?:^| )(?:${STREET_FORMS.join('|')})`, 'i');
-const POSSIBLE_STREET_PATTERN = /^[NSEW]?\d{1,6} ?(?:[A-Z]{1,2} ?)?(?:\d+)?[A-Z]{3}[\w '.-]*$/i;
-
 const UNIT =
   `(?:(?:${UNIT_DESIGNATORS.join('|')})(?:[. #]*[A-Z]?-?\\d[\\w-]{0,4}|[. #]+[A-Z])` +
   `|# ?\\w{1,5}|${UNNUMBERED_UNIT_DESIGNATORS.join('|')})\\b`;
+/** Matches `120`, `120B`, `120 1/2`, `34-12` and Wisconsin's `N56W17700`. */
+const HOUSE_NUMBER = '(?:[NSEW]\\d+ ?)?[NSEW]?\\d{1,6}(?:-\\d+|[NS][EW]|-?[A-Z])?(?: 1/2)?';
+const PREDIRECTION = '(?:(?:[NS][EW]?|[EW])\\.? )?';
+const POSTDIRECTION = "(?: (?:[NS][EW]?|[EW]|EXT)\\b(?!['-])\\.?| (?:NORTH|SOUTH|EAST|WEST)$)?";
+const WORD = "(?:(?:[A-Z][\\w'.-]*|\\d+ ?(?:ST|ND|RD|TH)) )";
+const SUFFIX = `(?:${TERMINAL_STREET_SUFFIXES.join('|')})\\b\\.?${POSTDIRECTION}`;
+const ROUTE = '(?:HIGHWAY|HWY|ROUTE|RTE|RT|(?:COUNTY|CO|STATE|FARM|RANCH) (?:ROAD|RD)|CR|FM|SR)';
+const STREET_FORMS = [
+  '(?:P[., ]*[O0][., ]*|POST OFFICE )B[O0]X ?[\\w?]+',
+  '(?:(?:RR|HC|RT|ROUTE|RURAL ROUTE) ?\\d+,? )?BOX ?\\d+\\w?',
+  `${HOUSE_NUMBER} ${WORD}{0,2}${ROUTE} \\d{1,4}[A-Z]?\\b${POSTDIRECTION}`,
+  `${HOUSE_NUMBER} [NSEW] \\d+ [NSEW]\\b`,
+  `${HOUSE_NUMBER} ${WORD}{1,6}${SUFFIX}(?=$|,| \\d| ${UNIT})`,
+  // Before other text, such as a city, the street ends at its first suffix.
+  `${HOUSE_NUMBER} ${PREDIRECTION}(?:\\d{1,3} |${WORD}{1,5}?)${SUFFIX}`,
+];
+const STREET_PATTERN = new RegExp(`(?:^| )(?:${STREET_FORMS.join('|')})`, 'i');
+const POSSIBLE_STREET_PATTERN = /^[NSEW]?\d{1,6} ?(?:[A-Z]{1,2} ?)?\d{0,3}[A-Z]{2}[\w '.-]{3,}$/i;
 const LEADING_UNIT_PATTERN = new RegExp(`^${UNIT}(?:,? ${UNIT})?`, 'i');
 const TRAILING_UNIT_PATTERN = new RegExp(`${UNIT}$`, 'i');
 

@@ -1,6 +1,6 @@
 import { distance } from 'fastest-levenshtein';
 
-import { PHRASE_PATTERNS, type PhraseType } from '../vocabulary/phrases';
+import { AMBIGUOUS_LABELS, PHRASE_PATTERNS, type PhraseType } from '../vocabulary/phrases';
 import { splitWordList } from '../vocabulary/wordList';
 
 interface Phrase {
@@ -17,7 +17,7 @@ interface PhraseIndex {
   byFragment: Map<string, Phrase[]>;
 }
 
-const CHARACTERS_PER_EDIT = 3.6;
+const CHARACTERS_PER_EDIT = 3.3;
 const MAX_EDIT_COUNT = 5;
 const MAX_LENGTH_DIFFERENCE = 3;
 
@@ -44,6 +44,7 @@ function buildPhraseIndex(): PhraseIndex {
     for (const key of patterns.split('\n').flatMap(expandPattern)) {
       const phrase = { key, type };
       index.byKey.set(key, phrase);
+      if (key.length < CHARACTERS_PER_EDIT || AMBIGUOUS_LABELS.has(key)) continue;
       for (const fragment of listFragments(key)) {
         const phrases = index.byFragment.get(fragment);
         if (phrases) phrases.push(phrase);
@@ -52,6 +53,14 @@ function buildPhraseIndex(): PhraseIndex {
     }
   }
   return index;
+}
+
+/** A missing ending is not a misreading: `VEHICLE` is not `VEHICLE ID`. */
+function lacksEnding(key: string, phraseKey: string): boolean {
+  return (
+    phraseKey.startsWith(key) &&
+    /^(?:ID|NO|NR|TO|OF|OR|EE|YR|WT|NUM|NBR|WGT)$/.test(phraseKey.slice(key.length))
+  );
 }
 
 export function findExactPhrase(key: string): PhraseMatch | undefined {
@@ -69,9 +78,14 @@ export function findNearestPhrase(key: string): PhraseMatch | undefined {
   let maxEditCount = MAX_EDIT_COUNT;
   for (const fragment of listFragments(key)) {
     for (const phrase of phraseIndex.byFragment.get(fragment) ?? []) {
-      if (Math.abs(phrase.key.length - key.length) > MAX_LENGTH_DIFFERENCE) continue;
+      if (
+        Math.abs(phrase.key.length - key.length) > MAX_LENGTH_DIFFERENCE ||
+        lacksEnding(key, phrase.key)
+      )
+        continue;
       const editCount = distance(key, phrase.key);
-      if (editCount <= maxEditCount && editCount * CHARACTERS_PER_EDIT <= phrase.key.length) {
+      const meanLength = (key.length + phrase.key.length) / 2;
+      if (editCount <= maxEditCount && editCount * CHARACTERS_PER_EDIT <= meanLength) {
         bestMatch = { ...phrase, editCount };
         maxEditCount = editCount - 1;
       }

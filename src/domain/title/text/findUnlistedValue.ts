@@ -6,11 +6,14 @@ import { findBodies } from '../vocabulary/bodies';
 import { COLORS_BY_CODE } from '../vocabulary/colors';
 import { FORM_WORDS } from '../vocabulary/nameWords';
 
+const PLATE_PATTERN = /^(?=.*\d.*\d.*\d)\w{6,8}$/;
+
 function canBeName({ text, key, tokens, isIsolated }: Term): boolean {
   return (
     isIsolated &&
     /^(?=.*[A-Z])[A-Z\d][A-Z\d -]{2,19}$/.test(text) &&
     !/\d{5}|^UNK/.test(key) &&
+    !PLATE_PATTERN.test(text) &&
     !tokens.some((token) => FORM_WORDS.has(token.key)) &&
     !findBodies(key) &&
     !COLORS_BY_CODE.has(key)
@@ -24,7 +27,7 @@ export function findUnlistedValue(
 ): FieldMatch<string> | undefined {
   const term = findLowestCost(
     page.terms.filter(canBeName),
-    (candidate) => measureLabelDistance(page, labelType, candidate),
+    ({ tokens }) => measureLabelDistance(page, labelType, tokens[0]),
     LABEL_DISTANCE.sameColumn,
   );
   return term && { value: capitalizeWords(term.text), term };

@@ -2,10 +2,12 @@ import type { Term } from './terms';
 import { measureFieldDistance, type TitlePage } from './titlePage';
 import { isStateCode } from '../../usStates';
 
-const BONUS_BY_CODE_LENGTH = [0, 0, 0, 1.5, 2];
+const BONUS_BY_CODE_LENGTH = [0, 0, 0.75, 2, 2.5];
 const FULL_WORD_BONUS = 3;
 const STATE_CODE_PENALTY = 0.5;
-const SPECK_PENALTY = 4;
+const NOISE_PENALTY = 4;
+/** Letters whose two cases differ only in size. */
+const CASE_AMBIGUOUS_LETTERS = /[ckopsuvwxz]/g;
 
 /** Like `measureFieldDistance`, weighted by how unlikely `term` is to match a code by chance. */
 export function measureCodeDistance(
@@ -14,11 +16,12 @@ export function measureCodeDistance(
   term: Term,
   neighbors: (Term | undefined)[],
 ): number {
-  const isSpeck = /^[a-z]/.test(term.text) || (term.key.length <= 3 && /[a-z]/.test(term.text));
+  const text = term.text.replace(CASE_AMBIGUOUS_LETTERS, (letter) => letter.toUpperCase());
+  const isNoise = /^[a-z]/.test(text) || (term.key.length < 3 && /[a-z]/.test(text));
   return (
     measureFieldDistance(page, labelType, term, neighbors) -
     (BONUS_BY_CODE_LENGTH[term.key.length] ?? FULL_WORD_BONUS) +
     (isStateCode(term.key) ? STATE_CODE_PENALTY : 0) +
-    (isSpeck ? SPECK_PENALTY : 0)
+    (isNoise ? NOISE_PENALTY : 0)
   );
 }

@@ -1,6 +1,8 @@
 import { findExactPhrase, findNearestPhrase, type PhraseMatch } from './findPhrase';
+import { findPhraseSpans, type Span } from './findPhraseSpans';
+import { ODOMETER_STATUSES, type OdometerStatus } from '../../deal/types';
 import { BUSINESS_SUFFIXES, SENTENCE_WORDS } from '../vocabulary/nameWords';
-import { AMBIGUOUS_LABEL_PATTERN, type PhraseType } from '../vocabulary/phrases';
+import { AMBIGUOUS_LABELS, LABEL_FILLER_WORDS, type PhraseType } from '../vocabulary/phrases';
 import { toLookupKey } from '../vocabulary/wordList';
 
 /** A known phrase, or one word outside any phrase. */
@@ -9,22 +11,16 @@ export interface Segment {
   text: string;
 }
 
-interface Span {
-  words: string[];
-  match?: PhraseMatch;
-}
-
-interface Segmentation {
-  score: number;
-  spans: Span[];
-}
-
-const MAX_PHRASE_WORD_COUNT = 8;
-const MAX_INLINE_LABEL_WORD_COUNT = 10;
+const MAX_INLINE_LABEL_SPAN_COUNT = 10;
+const MIN_SENTENCE_WORD_COUNT = 7;
 /** One edit turns a shorter label into a name: `MAKE` and `MIKE`, `BRANDS` and `BRANDY`. */
-const MIN_DISTINCTIVE_LENGTH = 8;
-const EDIT_PENALTY = 2.5;
-const EMPTY_SEGMENTATION: Segmentation = { score: 0, spans: [] };
+const MIN_DISTINCTIVE_LENGTH = 7;
+/** A legend's code, such as `A -` or `1.`, or a misread checkbox at the start of a line. */
+const STATUS_MARKER_PATTERN = /(?:^| )(?:\w{1,2} ?=|\w ?[-.)])$|^(?!\d\d)\S{1,2}$/;
+
+export function getStatus(segment: Pick<Segment, 'type'> | undefined): OdometerStatus | undefined {
+  return ODOMETER_STATUSES.find((status) => status === segment?.type);
+}
 
 function countSentenceWords(words: string[]): number {
   return words.filter((word) => SENTENCE_WORDS.has(toLookupKey(word))).length;
@@ -34,69 +30,54 @@ function countLowercaseWords(words: string[]): number {
   return words.filter((word) => /^[a-z]{2}/.test(word)).length;
 }
 
-/** Splits `words` into the spans that cover the most characters with the fewest phrases. */
-function findBestSpans(words: string[]): Span[] {
-  const keys = words.map(toLookupKey);
-  const wholeLineMatch = findExactPhrase(keys.join(''));
-  if (wholeLineMatch) return [{ words, match: wholeLineMatch }];
-
-  const isSentence = countSentenceWords(words) >= 2 || countLowercaseWords(words) >= 5;
-  const findPhrase = isSentence ? findExactPhrase : findNearestPhrase;
-  const bestByStart: Segmentation[] = [];
-  for (let start = words.length - 1; start >= 0; start--) {
-    const next = bestByStart[start + 1] ?? EMPTY_SEGMENTATION;
-    let best: Segmentation = {
-      score: next.score,
-      spans: [{ words: words.slice(start, start + 1) }, ...next.spans],
-    };
-    const lastEnd = Math.min(words.length, start + MAX_PHRASE_WORD_COUNT);
-    for (let end = start + 1; end <= lastEnd && !/\d\d/.test(keys[end - 1] ?? ''); end++) {
-      const match = findPhrase(keys.slice(start, end).join(''));
-      if (!match) continue;
-      const rest = bestByStart[end] ?? EMPTY_SEGMENTATION;
-      const score = rest.score + match.key.length - 1 - EDIT_PENALTY * match.editCount;
-      if (score > best.score) {
-        best = { score, spans: [{ words: words.slice(start, end), match }, ...rest.spans] };
-      }
-    }
-    bestByStart[start] = best;
-  }
-  return bestByStart[0]?.spans ?? [];
+function hasLowercase(words: string[]): boolean {
+  return words.some((word) => /[a-z]/.test(word));
 }
 
 function hasColon({ words }: Span): boolean {
   return words.some((word) => word.endsWith(':'));
 }
 
-/** Rejects a match that is more likely part of a value, as in `ACE AUTO BODY LLC`. */
-function isCrediblePhrase(span: Span, spans: Span[], otherWords: string[]): boolean {
-  if (!span.match) return false;
-  const phraseCount = spans.length - otherWords.length;
-  if (hasColon(span) || phraseCount > otherWords.length) return true;
-
-  const { key, editCount } = span.match;
-  const isMixedCase = (words: string[]) => /[a-z]/.test(words.join(''));
-  if (isMixedCase(span.words) && !isMixedCase(otherWords)) return true;
-  if (AMBIGUOUS_LABEL_PATTERN.test(key)) return false;
-  if (key.length - 2 * editCount >= MIN_DISTINCTIVE_LENGTH) return true;
-  if (editCount > 0)
-    return (
-      key.length >= MIN_DISTINCTIVE_LENGTH && /^\d/.test(otherWords[0] ?? '') && span === spans[0]
-    );
-  if (span === spans[0] || /^(?:ACTUAL|EXEMPT|EXCEEDS|TMU|EML|OWNERS?)$/.test(key)) return true;
-  return phraseCount > 1 && !otherWords.some((word) => BUSINESS_SUFFIXES.has(toLookupKey(word)));
+function isDistinctive({ key, editCount }: PhraseMatch): boolean {
+  return key.length - 1.5 * editCount >= MIN_DISTINCTIVE_LENGTH;
 }
 
-function isProse(otherWords: string[]): boolean {
-  const sentenceWordCount = countSentenceWords(otherWords);
-  const lowercaseWordCount = countLowercaseWords(otherWords);
-  return 2 * sentenceWordCount + lowercaseWordCount >= 3;
+function isReliable({ match }: Span): boolean {
+  return (
+    !!match && !AMBIGUOUS_LABELS.has(match.key) && (match.editCount === 0 || isDistinctive(match))
+  );
+}
+
+/** Rejects a match that is more likely part of a value, as in `ACE AUTO BODY LLC`. */
+function isCrediblePhrase(span: Span, spans: Span[], otherWords: string[]): boolean {
+  const { match, words } = span;
+  if (!match) return false;
+  if (spans.length === 1 || hasColon(span)) return true;
+
+  const nextWord = spans[spans.indexOf(span) + 1]?.words[0] ?? '';
+  const isFirst = span === spans[0];
+  // Tesla's model names begin with the word of their label.
+  if (match.key === 'MODEL' && /^[3SXY]$/.test(nextWord)) return false;
+  if (isFirst && /\d\d/.test(nextWord)) return true;
+  if (match.type === 'documentNumber' && AMBIGUOUS_LABELS.has(match.key)) return false;
+
+  const reliableCount = spans.filter(isReliable).length;
+  if (reliableCount > otherWords.length) return true;
+  if (hasLowercase(words) && !hasLowercase(otherWords)) return true;
+  if (!isReliable(span)) return false;
+  if (isFirst || isDistinctive(match) || getStatus(match) || match.type === 'owner') return true;
+  return reliableCount > 1 && !otherWords.some((word) => BUSINESS_SUFFIXES.has(toLookupKey(word)));
+}
+
+function isProse(words: string[]): boolean {
+  const isLong = words.filter((word) => !/\d/.test(word)).length >= MIN_SENTENCE_WORD_COUNT;
+  return 2 * countSentenceWords(words) + countLowercaseWords(words) >= (isLong ? 2 : 3);
 }
 
 /** Keeps the parts of a sentence that can be data, since OCR joins neighboring columns. */
 function removeProse(spans: Span[]): Span[] {
   const isMixedCase = spans.some(({ words }) => countLowercaseWords(words) > 0);
-  const isInlineLabel = spans.length <= MAX_INLINE_LABEL_WORD_COUNT && spans.some(hasColon);
+  const isInlineLabel = spans.length <= MAX_INLINE_LABEL_SPAN_COUNT && spans.some(hasColon);
   return spans.filter((span) => {
     const text = span.words.join(' ');
     if (span.match) return isInlineLabel || hasColon(span);
@@ -104,13 +85,39 @@ function removeProse(spans: Span[]): Span[] {
   });
 }
 
+/** Joins each status to the marker before it, which would otherwise end a name or a street. */
+function joinStatusMarkers(segments: Segment[]): Segment[] {
+  const joinedSegments: Segment[] = [];
+  for (const segment of segments) {
+    const precedingText = getStatus(segment)
+      ? joinedSegments.map(({ text }) => text).join(' ')
+      : '';
+    const markerWords = STATUS_MARKER_PATTERN.exec(precedingText)?.[0].trim().split(' ') ?? [];
+    joinedSegments.splice(joinedSegments.length - markerWords.length);
+    joinedSegments.push({ ...segment, text: [...markerWords, segment.text].join(' ') });
+  }
+  return joinedSegments;
+}
+
 /** Splits a line into known phrases and remaining words, and drops its boilerplate sentences. */
 export function segmentLine(words: string[]): Segment[] {
-  const spans = findBestSpans(words);
-  const otherWords = spans.flatMap((span) => (span.match ? [] : span.words));
-  return (isProse(otherWords) ? removeProse(spans) : spans).flatMap((span): Segment[] =>
-    span.match && isCrediblePhrase(span, spans, otherWords)
-      ? [{ type: span.match.type, text: span.words.join(' ') }]
-      : span.words.map((text) => ({ type: 'word', text })),
+  const isLongSentence =
+    countSentenceWords(words) >= 2 || countLowercaseWords(words) >= MIN_SENTENCE_WORD_COUNT;
+  let spans = findPhraseSpans(words, isLongSentence ? findExactPhrase : findNearestPhrase);
+  let otherWords = spans.flatMap((span) => (span.match ? [] : span.words));
+  if (
+    spans.some(isReliable) &&
+    otherWords.every((word) => LABEL_FILLER_WORDS.has(toLookupKey(word) || word))
+  ) {
+    spans = spans.filter(({ match }) => match);
+    otherWords = [];
+  }
+
+  return joinStatusMarkers(
+    (isProse(otherWords) ? removeProse(spans) : spans).flatMap((span): Segment[] =>
+      span.match && isCrediblePhrase(span, spans, otherWords)
+        ? [{ type: span.match.type, text: span.words.join(' ') }]
+        : span.words.map((text) => ({ type: 'word', text })),
+    ),
   );
 }

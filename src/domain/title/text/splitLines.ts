@@ -18,7 +18,7 @@ const REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
   [/ ?([:,])(?!\d{3}(?!\d))|(:)/g, '$1$2 '],
   [/([a-z]{3}\.?|\bN[Oo]\.)(?=[A-Z]{2}|[A-Z]?\d\d)/g, '$1 '],
   [/(NUMBER|TITLE ?NO|ODOMETER|READING|MILEAGE|YEAR|\bVIN)(?=[A-Z]?\d)/g, '$1 '],
-  [/(\d)(?=(?:MI|KM)\b|MILES|ACTUAL|NOT|EXEMPT|EXCEEDS)/g, '$1 '],
+  [/(\d)[/-]?(?=(?:MI|KM)\b|MILES|ACTUAL|NOT|EXEMPT|EXCEEDS)/g, '$1 '],
   [/\b((?:19|20)\d\d)(?=[A-Z]{3,}\b)/g, '$1 '],
   [/(\d\d\/\d\d\/(?:19|20)\d\d)/g, ' $1 '],
   [/\b([OD]') (?=[A-Z])/g, '$1'],

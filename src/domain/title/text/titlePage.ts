@@ -67,11 +67,18 @@ export function excludeMatches(
   return { ...page, terms };
 }
 
+export function getNextToken(page: TitlePage, token: Token): Token | undefined {
+  return page.tokens[page.tokens.indexOf(token) + 1];
+}
+
 /** Blank cells shift the values of a row, so columns are counted from both of its ends. */
 function countColumnsBetween(label: Token, value: Token): number {
   const leftOffset = value.columnIndex - label.columnIndex;
   const rightOffset = leftOffset + label.columnCount - value.columnCount;
-  return Math.min(Math.abs(leftOffset), Math.abs(rightOffset) + 0.5);
+  // The end of the value row that adjoins the labels is the more reliable.
+  const [innerOffset, outerOffset] =
+    value.rowIndex > label.rowIndex ? [leftOffset, rightOffset] : [rightOffset, leftOffset];
+  return Math.min(Math.abs(innerOffset), Math.abs(outerOffset) + 0.5);
 }
 
 /** Estimates from reading order alone how far `value` is printed from `label`. */
@@ -83,6 +90,8 @@ export function measureDistance(page: TitlePage, label: Token, value: Token): nu
   if (offset === 1 && value.blockIndex === label.blockIndex && label.isWholeLine) {
     return LABEL_DISTANCE.sameBlock;
   }
+  if (cellOffset === 1 && label.columnCount === 1) return LABEL_DISTANCE.sameColumn;
+
   const distancePerCell = offset > 0 ? DISTANCE_PER_FOLLOWING_CELL : DISTANCE_PER_PRECEDING_CELL;
   const sequenceDistance = LABEL_DISTANCE.nearby + distancePerCell * Math.abs(offset);
   if (value.rowIndex !== label.rowIndex + page.valueDirection) return sequenceDistance;
@@ -92,17 +101,26 @@ export function measureDistance(page: TitlePage, label: Token, value: Token): nu
   return Math.min(columnDistance, sequenceDistance, LABEL_DISTANCE.sameRow);
 }
 
-/** Returns the distance from `term` to the nearest label of `labelType`, at most `unrelated`. */
-export function measureLabelDistance(page: TitlePage, labelType: LabelType, term: Term): number {
+/** Returns the distance from `value` to the nearest label of `labelType`, at most `unrelated`. */
+export function measureLabelDistance(page: TitlePage, labelType: LabelType, value: Token): number {
   const distances = page.phrases
     .filter(({ type }) => type === labelType)
-    .map((label) => measureDistance(page, label, term.tokens[0]));
+    .map((label) => measureDistance(page, label, value));
   return Math.min(LABEL_DISTANCE.unrelated, ...distances);
 }
 
+/** Returns the distance from `term` to the nearest of `neighbors`, at most `unrelated`. */
+export function measureNeighborDistance(term: Term, neighbors: (Term | undefined)[]): number {
+  const cellCounts = neighbors.flatMap((neighbor) =>
+    neighbor ? [Math.abs(term.tokens[0].cellIndex - neighbor.tokens[0].cellIndex)] : [],
+  );
+  const distance = LABEL_DISTANCE.nearby + DISTANCE_PER_FOLLOWING_CELL * Math.min(...cellCounts);
+  return Math.min(LABEL_DISTANCE.unrelated, distance);
+}
+
 /**
- * Like `measureLabelDistance`, but also accepts a term beside one of `neighbors`, since a title
- * prints the vehicle's values together and their small labels are the first text to be illegible.
+ * Returns the distance to a field's label or to the vehicle's other values, whichever is less. A
+ * title prints those values together, and their small labels are the first text to be illegible.
  */
 export function measureFieldDistance(
   page: TitlePage,
@@ -110,10 +128,6 @@ export function measureFieldDistance(
   term: Term,
   neighbors: (Term | undefined)[],
 ): number {
-  const distances = neighbors.map((neighbor) => {
-    if (!neighbor) return LABEL_DISTANCE.unrelated;
-    const cellCount = Math.abs(term.tokens[0].cellIndex - neighbor.tokens[0].cellIndex);
-    return LABEL_DISTANCE.nearby + DISTANCE_PER_FOLLOWING_CELL * cellCount;
-  });
-  return Math.min(measureLabelDistance(page, labelType, term), ...distances);
+  const labelDistance = measureLabelDistance(page, labelType, term.tokens[0]);
+  return Math.min(labelDistance, measureNeighborDistance(term, neighbors));
 }

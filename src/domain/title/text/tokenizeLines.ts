@@ -1,6 +1,6 @@
 import { segmentLine, type Segment } from './segmentLine';
 import type { Line } from './splitLines';
-import { ODOMETER_STATUSES, type OdometerStatus } from '../../deal/types';
+import { ODOMETER_STATUSES } from '../../deal/types';
 import { groupAdjacent } from '../collections';
 import { toLookupKey } from '../vocabulary/wordList';
 
@@ -25,12 +25,16 @@ export interface Token extends LineSegment {
 
 type Cell = LineSegment[];
 
-export function getStatus(segment: Segment | undefined): OdometerStatus | undefined {
-  return ODOMETER_STATUSES.find((status) => status === segment?.type);
-}
+const NON_LABEL_TYPES: Segment['type'][] = [
+  'word',
+  'heading',
+  'assignmentHeading',
+  'noLien',
+  ...ODOMETER_STATUSES,
+];
 
 export function isLabel(segment: Segment | undefined): boolean {
-  return !!segment && segment.type !== 'word' && segment.type !== 'heading' && !getStatus(segment);
+  return !!segment && !NON_LABEL_TYPES.includes(segment.type);
 }
 
 function isAlphabeticWord({ type, key }: LineSegment): boolean {
@@ -38,7 +42,9 @@ function isAlphabeticWord({ type, key }: LineSegment): boolean {
 }
 
 function isSameCell(previous: LineSegment, current: LineSegment): boolean {
-  return previous.lineIndex === current.lineIndex && [previous, current].every(isAlphabeticWord);
+  if (previous.lineIndex !== current.lineIndex || !isAlphabeticWord(current)) return false;
+  const isNumberSuffix = /\d{5}$/.test(previous.key) && /^(?:..?|MILES)$/.test(current.key);
+  return isNumberSuffix || isAlphabeticWord(previous);
 }
 
 /** Counts an alphabetic cell inside a row of labels as an unknown or illegible label. */

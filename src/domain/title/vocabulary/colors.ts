@@ -30,7 +30,7 @@ export const COLORS_BY_CODE = indexNamesByCode({
   Maroon: 'MAR MRN MARO MR',
   Mauve: 'MVE',
   Multicolored: 'MUL MULTI MULCOL MULTICOLOR',
-  Orange: 'ONG ORG ORA ORN ORAN',
+  Orange: 'ONG ORG ORA ORN ORAN OR',
   Pewter: '',
   Pink: 'PNK',
   Purple: 'PLE PUR PRP PURP',
