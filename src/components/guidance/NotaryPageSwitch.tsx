@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 
 import { useTranslations } from '../../hooks/useTranslations';
@@ -15,7 +15,13 @@ export function NotaryPageSwitch({ value, isSuggested, onValueChange }: NotaryPa
   const { notaryPage } = useTranslations().guidance;
   return (
     <View style={styles.row}>
-      <View style={styles.content}>
+      {/* The text extends the touch target; assistive technology uses the switch itself. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => onValueChange(!value)}
+        style={styles.content}
+      >
         <View style={styles.labelRow}>
           <Text variant="value">{notaryPage.label}</Text>
           {isSuggested && <Tag label={notaryPage.suggested} tone="warning" />}
@@ -23,7 +29,7 @@ export function NotaryPageSwitch({ value, isSuggested, onValueChange }: NotaryPa
         <Text variant="caption" color="onSurfaceVariant">
           {notaryPage.description}
         </Text>
-      </View>
+      </Pressable>
       <Switch
         aria-label={notaryPage.label}
         hitSlop={spacing.md}

@@ -3,6 +3,7 @@ import { getNoticeDueDate, type NextStep } from '../../domain/stateRules/nextSte
 import type { SaleNotice, Source } from '../../domain/stateRules/types';
 import { joinNonEmpty } from '../../domain/text';
 import type { Translations } from '../../i18n';
+import { formatDate } from '../../i18n/formatDate';
 
 export interface GuidanceText {
   title: string;
@@ -45,7 +46,7 @@ function describeSaleNotice(
   }
   const dueDate = getNoticeDueDate(saleDate, deadline.dayCount);
   return {
-    title: reportSale.titleWithDueDate(dueDate),
+    title: reportSale.titleWithDueDate(formatDate(t, dueDate)),
     detail: reportSale.detailWithDayCount(notice, deadline.dayCount),
   };
 }
@@ -77,7 +78,7 @@ export function describeNextStep(
 }
 
 /** Returns, for example, `Official source: txdmv.gov`. */
-export function describeSource({ url, isOfficial }: Source, t: Translations): string {
-  const host = new URL(url).hostname.replace(/^www\./, '');
-  return isOfficial ? t.guidance.officialSource(host) : t.guidance.unofficialSource(host);
+export function describeSource({ url, isOfficial, publisher }: Source, t: Translations): string {
+  const name = publisher ?? new URL(url).hostname.replace(/^www\./, '');
+  return isOfficial ? t.guidance.officialSource(name) : t.guidance.unofficialSource(name);
 }

@@ -4,6 +4,7 @@ import type { Source } from './types';
 export const SURVEY_SOURCE: Source = {
   url: 'https://github.com/robotlawyerco/us-bill-of-sale-requirements/blob/1c189e28b04c10d6b731c72caaaa1d2691c720f5/bill_of_sale_requirements_by_us_state.csv',
   isOfficial: false,
+  publisher: 'Robot Lawyer',
 };
 
 /** The credit that the CC BY 4.0 license of the state survey requires. */

@@ -7,6 +7,8 @@ export interface Source {
   url: string;
   /** True only for a government page. */
   isOfficial: boolean;
+  /** Set when the host of `url` is not the publisher. */
+  publisher?: string;
 }
 
 export interface StateForm {

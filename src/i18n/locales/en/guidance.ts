@@ -2,8 +2,8 @@ export const guidance = {
   cautionsTitle: 'Before you sign',
   nextStepsTitle: 'Next steps',
   confirmWithDmv: 'Rules change and can vary by county. Confirm with your DMV.',
-  officialSource: (host: string) => `Official source: ${host}`,
-  unofficialSource: (host: string) => `Unofficial source: ${host}`,
+  officialSource: (name: string) => `Official source: ${name}`,
+  unofficialSource: (name: string) => `Unofficial source: ${name}`,
   openSourceFailed: "Couldn't open the link",
   notaryPage: {
     label: 'Add a notary page',

@@ -4,8 +4,8 @@ export const guidance: typeof englishGuidance = {
   cautionsTitle: 'Antes de firmar',
   nextStepsTitle: 'Próximos pasos',
   confirmWithDmv: 'Las reglas cambian y pueden variar según el condado. Confirme con su DMV.',
-  officialSource: (host) => `Fuente oficial: ${host}`,
-  unofficialSource: (host) => `Fuente no oficial: ${host}`,
+  officialSource: (name) => `Fuente oficial: ${name}`,
+  unofficialSource: (name) => `Fuente no oficial: ${name}`,
   openSourceFailed: 'No se pudo abrir el enlace',
   notaryPage: {
     label: 'Agregar página notarial',
@@ -26,7 +26,7 @@ export const guidance: typeof englishGuidance = {
     },
   },
   billOfSaleNotarization: {
-    title: 'El contrato de compraventa puede requerir notario',
+    title: 'La carta de venta puede requerir notario',
     rules: {
       countyFormOrOutOfStatePurchase:
         'Se aplica a los formularios de algunos condados y a los vehículos comprados en otro estado.',
@@ -56,29 +56,27 @@ export const guidance: typeof englishGuidance = {
     title: 'Este estado tiene su propio formulario',
     numberedTitle: (formNumber) => `Formulario estatal ${formNumber}`,
     scopes: {
-      general: 'El DMV puede pedir el contrato de compraventa del estado además de este.',
-      untitledVehicles:
-        'El estado tiene su propio contrato de compraventa para vehículos sin título.',
-      electronicTitles:
-        'El estado tiene su propio contrato de compraventa para títulos electrónicos.',
-      sample: 'El estado publica un modelo de contrato de compraventa. Compárelo con este.',
+      general: 'El DMV puede pedir la carta de venta del estado además de esta.',
+      untitledVehicles: 'El estado tiene su propia carta de venta para vehículos sin título.',
+      electronicTitles: 'El estado tiene su propia carta de venta para títulos electrónicos.',
+      sample: 'El estado publica un modelo de carta de venta. Compárelo con esta.',
     },
   },
   asIsLimits: {
     disclaimerRestricted: {
-      title: 'Las ventas «tal como está» tienen límites',
+      title: 'Las ventas "tal cual" tienen límites',
       detail: 'Un consumidor puede conservar derechos de garantía a pesar de esa cláusula.',
     },
     usedCarLemonLaw: {
       title: 'Ley limón para autos usados',
-      detail: 'Un concesionario puede tener que dar garantía aunque venda «tal como está».',
+      detail: 'Un concesionario puede tener que dar garantía aunque venda "tal cual".',
     },
     unconfirmed: {
-      title: 'Las ventas «tal como está» pueden tener límites',
+      title: 'Las ventas "tal cual" pueden tener límites',
       detail: 'Aquí un concesionario puede tener que dar garantía. Este dato no está confirmado.',
     },
     unconfirmedBuyHerePayHere: {
-      title: 'Las ventas «tal como está» pueden tener límites',
+      title: 'Las ventas "tal cual" pueden tener límites',
       detail:
         'Un concesionario que financia sus propias ventas puede tener que dar garantía. Este dato no está confirmado.',
     },
