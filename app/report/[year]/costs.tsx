@@ -1,0 +1,1 @@
+export { UncostedDealsScreen as default } from '../../../src/screens/UncostedDealsScreen';

@@ -1,0 +1,20 @@
+import { ProgressDialog } from './ProgressDialog';
+import { useCsvExport } from '../../hooks/records/useCsvExport';
+import { useTranslations } from '../../hooks/useTranslations';
+import { ListRow } from '../ui';
+
+export function CsvExportRow() {
+  const t = useTranslations();
+  const { exportCsv, task } = useCsvExport();
+  return (
+    <>
+      <ListRow
+        icon="grid-outline"
+        title={t.report.exportCsv}
+        isLoading={exportCsv.isRunning}
+        onPress={exportCsv.start}
+      />
+      <ProgressDialog title={t.report.exportingCsv} task={task} />
+    </>
+  );
+}

@@ -1,0 +1,30 @@
+import { BackupCreationSteps } from '../components/records/BackupCreationSteps';
+import { BackupOverview } from '../components/records/BackupOverview';
+import { ProgressDialog } from '../components/records/ProgressDialog';
+import { RestoreSteps } from '../components/records/RestoreSteps';
+import { useBackupCreation } from '../hooks/records/useBackupCreation';
+import { useRestore } from '../hooks/records/useRestore';
+import { useTranslations } from '../hooks/useTranslations';
+
+export function BackupScreen() {
+  const t = useTranslations();
+  const creation = useBackupCreation();
+  const restore = useRestore();
+
+  function renderContent() {
+    if (restore.step) return <RestoreSteps restore={restore} />;
+    if (creation.step) return <BackupCreationSteps creation={creation} />;
+    return <BackupOverview createFile={creation.createFile} chooseFile={restore.chooseFile} />;
+  }
+
+  return (
+    <>
+      {renderContent()}
+      <ProgressDialog title={t.backup.creating} task={creation.task} />
+      <ProgressDialog
+        title={restore.restoreFile.isRunning ? t.backup.restoring : t.backup.checking}
+        task={restore.task}
+      />
+    </>
+  );
+}
