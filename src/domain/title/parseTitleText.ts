@@ -48,7 +48,10 @@ function extractDescription(page: TitlePage, vin: FieldMatch<string> | undefined
   const clues = { decodedVin, neighbors: [vin?.term, make?.term, year?.term] };
   const model = extractModel(excludeMatches(page, [make, year]), clues, make?.value ?? '');
   const body = extractBody(excludeMatches(page, [make, model]), clues);
-  const color = extractColor(excludeMatches(page, [make, model, body]), clues);
+  const color = extractColor(excludeMatches(page, [make, model, body]), [
+    ...clues.neighbors,
+    body?.term,
+  ]);
   return { year, make, model, body, color };
 }
 

@@ -1,4 +1,3 @@
-import type { VehicleClues } from './vehicleClues';
 import { findLowestCost } from '../collections';
 import { measureCodeDistance } from '../text/measureCodeDistance';
 import { keepLongestMatches, matchTerms, type FieldMatch, type Term } from '../text/terms';
@@ -21,7 +20,7 @@ function parseColor({ key, text }: Term): string | undefined {
 
 export function extractColor(
   page: TitlePage,
-  { neighbors }: VehicleClues,
+  neighbors: (Term | undefined)[],
 ): FieldMatch<string> | undefined {
   return findLowestCost(
     keepLongestMatches(matchTerms(page.terms, parseColor)),

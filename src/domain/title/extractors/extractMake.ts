@@ -11,6 +11,8 @@ import { toLookupKey } from '../vocabulary/wordList';
 const MIN_TRUNCATED_LENGTH = 3;
 const MIN_MISREAD_LENGTH = 6;
 const VIN_AGREEMENT_BONUS = 5;
+/** Prefers `DODGE` to the related make in its model name, `RAM 1500`. */
+const EXACT_VIN_MAKE_BONUS = 3;
 const LISTED_CODE_BONUS = 2;
 
 const MAKES_BY_KEY = [...listMakeNames(), ...new Set(MAKES_BY_CODE.values())].map((make) => ({
@@ -40,12 +42,13 @@ export function extractMake(
   { decodedVin, neighbors }: VehicleClues,
 ): FieldMatch<string> | undefined {
   const years = page.terms.filter(({ text }) => /^(?:19|20)\d\d$/.test(text));
-  const terms = page.terms.filter(({ text }) => /^[A-Z]/.test(text));
+  const terms = page.terms.filter(({ text }) => /^[a-z]{0,2}[A-Z]/.test(text));
   const listedMake = findLowestCost(
     keepLongestMatches(matchTerms(terms, ({ key }) => parseMake(key, decodedVin?.make))),
     ({ value, term }) =>
       measureFieldDistance(page, 'make', term, [...neighbors, ...years]) -
       (decodedVin && isSameMake(value, decodedVin.make) ? VIN_AGREEMENT_BONUS : 0) -
+      (value === decodedVin?.make ? EXACT_VIN_MAKE_BONUS : 0) -
       (MAKES_BY_CODE.has(term.key) ? LISTED_CODE_BONUS : 0),
     LABEL_DISTANCE.sameRow,
   );

@@ -36,12 +36,13 @@ function expandTruncation(key: string, modelsByKey: Map<string, string>): string
   return isUnique ? modelsByKey.get(modelKey) : undefined;
 }
 
-/** Rejects noise, body codes and a color code at its label: `SIL` is Silver or Silverado. */
+/** Rejects noise, and a code nearer to its other field's label: `SIL` is Silver or Silverado. */
 function canBeModel(page: TitlePage, { text, key, tokens: [token] }: Term): boolean {
-  const isColor =
-    COLORS_BY_CODE.has(key) &&
-    measureLabelDistance(page, 'color', token) < measureLabelDistance(page, 'model', token);
-  return /^[A-Z\d]/.test(text) && !isColor && !findBodies(key);
+  const compareLabelDistance = (labelType: 'color' | 'body') =>
+    measureLabelDistance(page, labelType, token) - measureLabelDistance(page, 'model', token);
+  if (COLORS_BY_CODE.has(key) && compareLabelDistance('color') < 0) return false;
+  if (findBodies(key) && compareLabelDistance('body') <= 0) return false;
+  return /^[A-Z\d]/.test(text);
 }
 
 /** Beside a blank model cell, other text looks like the model. The VIN's model rules most out. */
@@ -62,19 +63,18 @@ export function extractModel(
   const vinModelKey = toLookupKey(vinModel);
   const models = [...listClassicModelNames(make), ...listModelNames(make)];
   const modelsByKey = new Map(models.map((model) => [toLookupKey(model), model]));
-  const candidates = page.terms
-    .filter((term) => term.key === vinModelKey || canBeModel(page, term))
-    .map((term) => ({ term, distance: measureFieldDistance(page, 'model', term, neighbors) }));
 
   const findModel = (maxDistance: number, parseKey: (key: string) => string | undefined) => {
-    const terms = candidates
-      .filter(({ distance }) => distance <= maxDistance)
-      .map(({ term }) => term);
+    const matches = matchTerms(page.terms, ({ key }) => parseKey(key)).filter(
+      ({ term }) => term.key === vinModelKey || canBeModel(page, term),
+    );
     return findLowestCost(
-      keepLongestMatches(matchTerms(terms, ({ key }) => parseKey(key))),
+      keepLongestMatches(matches),
       ({ term }) => measureFieldDistance(page, 'model', term, neighbors),
+      maxDistance,
     );
   };
+  // The less certain a reading is, the nearer to its label it must be.
   const { unrelated, far, sameRow, nearby } = LABEL_DISTANCE;
   return (
     findModel(unrelated, (key) => (key === vinModelKey ? vinModel : undefined)) ??

@@ -19,7 +19,6 @@ const STATUSES_BY_COMMON_CODE: Partial<Record<string, OdometerStatus>> = {
 };
 const MARKER_PATTERN = /^(?:(\S{1,2}) |(\w?)[-=.]|(\w)(?=ACTUAL|NOT|EXEMPT|EXCEEDS|MILEAGE))/;
 const MAX_CELL_DISTANCE = 40;
-const MAX_CELLS_BETWEEN_OPTIONS = 2;
 
 /** Returns the legend code or misread checkbox that starts `phrase`. */
 function findMarker(phrase: Token): string | undefined {
@@ -42,13 +41,24 @@ function isBoilerplate(page: TitlePage, phrase: Token): boolean {
 /** True when `phrase` is one of a list of different statuses, whose checkboxes OCR dropped. */
 function isListedOption(phrase: Token, phrases: Token[]): boolean {
   return phrases.some(
-    (other) =>
-      other.type !== phrase.type && countCellsBetween(other, phrase) <= MAX_CELLS_BETWEEN_OPTIONS,
+    (other) => other.type !== phrase.type && Math.abs(other.lineIndex - phrase.lineIndex) <= 1,
   );
 }
 
+/** Lists the phrases that name a status, without an `EXEMPT` that fills a tax or fee cell. */
+export function listStatusPhrases(page: TitlePage): Token[] {
+  return page.phrases.filter((phrase) => {
+    if (phrase.type !== 'exempt') return getStatus(phrase) !== undefined;
+    const amountDistance = measureLabelDistance(page, 'amount', phrase);
+    return (
+      amountDistance > LABEL_DISTANCE.sameColumn ||
+      measureLabelDistance(page, 'odometer', phrase) <= LABEL_DISTANCE.nearby
+    );
+  });
+}
+
 function findPrintedStatus(page: TitlePage, reading: Token | undefined): Token | undefined {
-  const statuses = page.phrases.filter(getStatus);
+  const statuses = listStatusPhrases(page);
   const sameLineStatus = statuses.find((phrase) => phrase.lineIndex === reading?.lineIndex);
   if (sameLineStatus) return sameLineStatus;
 

@@ -1,4 +1,4 @@
-import { splitCoOwners } from '../parties/partyNames';
+import { hasConnector, splitCoOwners } from '../parties/partyNames';
 import { hasAddress, hasItem, isLender, listItems, type TitleParty } from '../parties/titleParty';
 import type { TitleFields } from '../titleFields';
 
@@ -29,13 +29,24 @@ function findOwner(parties: TitleParty[]): TitleParty | undefined {
   return isAtOwnerLabel ? unlabeledParty : partialOwner;
 }
 
+/** A single word is a name without its spaces only when alone or linked to the other names. */
+function listNameLines(owner: TitleParty): string[] {
+  const lines = listItems(owner, 'name').map(({ text }) => text);
+  const spacedLines = lines.filter((line) => line.includes(' '));
+  if (spacedLines.length === 0 || (lines.length === 2 && lines.some(hasConnector))) return lines;
+
+  const nameWords = spacedLines.flatMap((line) => line.match(/[A-Z]{3,}/gi) ?? []);
+  return lines.filter(
+    (line) => line.includes(' ') || nameWords.some((word) => line.includes(word)),
+  );
+}
+
 /** Returns the owner's names, as printed, and address. Unmatched fields are undefined. */
 export function extractSeller(parties: TitleParty[]): TitleFields {
   const owner = findOwner(parties);
   if (!owner) return {};
 
-  const names = listItems(owner, 'name').flatMap(({ text }) => splitCoOwners(text));
-  const [sellerName, coSellerName] = new Set(names);
+  const [sellerName, coSellerName] = new Set(listNameLines(owner).flatMap(splitCoOwners));
   const [locality] = listItems(owner, 'locality');
   return {
     sellerName,

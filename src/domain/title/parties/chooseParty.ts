@@ -7,7 +7,7 @@ import { toLookupKey } from '../vocabulary/wordList';
 
 /** Lines of other columns, such as a legend, can come between two lines of a party. */
 const MAX_LINE_GAP = 16;
-const MAX_NAME_LINE_GAP = 4;
+const MAX_NAME_LINE_GAP = 5;
 
 /** The costs of adding an item to a party. Each outweighs those of a lower magnitude. */
 const COSTS = {
@@ -45,13 +45,14 @@ function canAddName(party: TitleParty, item: PartyItem): boolean {
   if (!previousName) return true;
   if (isLenderName(item.text) !== isLender(party)) return false;
   if (party.role === 'otherParty' && endsWithState(previousName.text)) return false;
-  if (party.role !== 'unlabeled') return true;
-  return measureLineGap(party, item) <= MAX_NAME_LINE_GAP && areCoOwners(previousName, item);
+  return party.role !== 'unlabeled' || areCoOwners(previousName, item);
 }
 
 function canAddItem(party: TitleParty, item: PartyItem): boolean {
   const isComplete = hasItem(party, 'locality') || hasItem(party, 'none');
-  if (isComplete || measureLineGap(party, item) > MAX_LINE_GAP) return false;
+  const isUnconfirmed = party.role === 'unlabeled' && !hasItem(party, 'street');
+  const maxLineGap = isUnconfirmed ? MAX_NAME_LINE_GAP : MAX_LINE_GAP;
+  if (isComplete || measureLineGap(party, item) > maxLineGap) return false;
   switch (item.type) {
     case 'name':
       return canAddName(party, item);
@@ -115,9 +116,8 @@ function computeCost(
   let cost = isCurrent ? -lineGap : COSTS.earlierSection + lineGap;
   if (isAddress && !hasItem(party, item.type === 'street' ? 'name' : 'street')) {
     cost += COSTS.missingPreviousLine;
-  } else if (continuesParty(party, item, nextItem)) {
-    cost += COSTS.continuation;
   }
+  if (continuesParty(party, item, nextItem)) cost += COSTS.continuation;
   if (item.type === 'name' && isUnlikelyName(party, item, nextItem)) cost += COSTS.unlikelyName;
   return cost;
 }

@@ -1,12 +1,12 @@
-import { isBusinessName, isNameLine, removeAnnotations, splitNameColumns } from './partyNames';
+import { joinSplitLines } from './joinSplitLines';
+import { isNameLine, removeAnnotations } from './partyNames';
 import { splitAddressLine, type LinePart } from './splitAddressLine';
-import { isStateCode } from '../../usStates';
-import { groupAdjacent, type NonEmptyArray } from '../collections';
-import { groupWordRuns } from '../text/terms';
+import { splitNameColumns } from './splitNameColumns';
+import { groupAdjacent } from '../collections';
+import { groupWordRuns, joinTokenText, type TokenRun } from '../text/terms';
 import { isLabel, type Token } from '../text/tokenizeLines';
 import type { PartyLabelType } from '../vocabulary/phrases';
 import { toLookupKey } from '../vocabulary/wordList';
-import { isZipInState } from '../vocabulary/zipPrefixes';
 
 /** A party's label, or one line of its name and address. */
 export interface PartyItem extends Omit<LinePart, 'type'> {
@@ -16,7 +16,7 @@ export interface PartyItem extends Omit<LinePart, 'type'> {
   blockIndex: number;
 }
 
-type Run = NonEmptyArray<Token>;
+type ItemContent = Pick<PartyItem, 'type' | 'text' | 'state' | 'zip'>;
 
 const PARTY_LABEL_TYPES: PartyLabelType[] = ['owner', 'lienholder', 'otherParty'];
 const MAX_LINES_FROM_STREET_TO_LOCALITY = 5;
@@ -25,39 +25,13 @@ export function getPartyLabelType(item: Token | PartyItem | undefined): PartyLab
   return PARTY_LABEL_TYPES.find((type) => type === item?.type);
 }
 
-function joinText(tokens: Token[]): string {
-  return tokens.map(({ text }) => text).join(' ');
-}
-
-/** Joins a city, state and ZIP code that are printed in separate cells. */
-function joinLocalityCells(runs: Run[]): Run[] {
-  const joinedRuns: Run[] = [];
-  for (const run of runs) {
-    let joinedRun = run;
-    const previousKey = joinedRuns.at(-1)?.at(-1)?.key ?? '';
-    const isZip = /^\d{5}(?:-\d{4})?$/.test(joinText(run));
-    if (isZip && isStateCode(previousKey) && isZipInState(run[0].key, previousKey)) {
-      joinedRun = prependRun(joinedRuns.pop(), joinedRun);
-    }
-    const lacksCity = /^[A-Z]{2},? \d{5}(?:-\d{4})?$/.test(joinText(joinedRun));
-    if (lacksCity && joinedRuns.at(-1)?.[0].type === 'word') {
-      joinedRun = prependRun(joinedRuns.pop(), joinedRun);
-    }
-    joinedRuns.push(joinedRun);
-  }
-  return joinedRuns;
-}
-
-function prependRun(previousRun: Run | undefined, run: Run): Run {
-  return previousRun ? [...previousRun, ...run] : run;
-}
-
-/** Removes the mixed-case specks and label remnants around a name that is printed in capitals. */
+/** Removes the mixed-case noise and label remnants around a name that is printed in capitals. */
 function removeMixedCaseWords(text: string): string {
   return text.replace(/\S*[a-z]{2}\S*|\b[A-Z]?[a-z]\b/g, '');
 }
 
-function classifyText(text: string, hasColumns: boolean): Pick<PartyItem, 'type' | 'text'>[] {
+/** Lists the names in `text`, and the `NONE` that fills an empty lienholder cell. */
+function listNameContents(text: string, hasColumns: boolean): ItemContent[] {
   const [, before = '', none, after = ''] = /^(.*?)(?:\b(NONE|N\/A)\b(.*))?$/.exec(text) ?? [];
   const listNames = (line: string) => {
     const name = removeAnnotations(line);
@@ -69,7 +43,7 @@ function classifyText(text: string, hasColumns: boolean): Pick<PartyItem, 'type'
 }
 
 /** True when `run` follows, on its line, the label of a field that is not a party's. */
-function isOtherFieldValue(run: Run, tokens: Token[]): boolean {
+function isOtherFieldValue(run: TokenRun, tokens: Token[]): boolean {
   const label = tokens[tokens.indexOf(run[0]) - 1];
   const isPartyLabel = label?.type === 'partyDetail' || getPartyLabelType(label) !== undefined;
   return label?.lineIndex === run[0].lineIndex && isLabel(label) && !isPartyLabel;
@@ -88,42 +62,43 @@ function confirmStreets(section: PartyItem[]): PartyItem[] {
   });
 }
 
+function createItem(content: ItemContent, run: TokenRun): PartyItem {
+  const [{ lineIndex, blockIndex }] = run;
+  const contentKey = toLookupKey([content.text, content.state, content.zip].join(''));
+  const tokens = run.filter(({ key }) => contentKey.includes(key));
+  return { ...content, tokens, lineIndex, blockIndex };
+}
+
+/** True when the last party labels before `run` share a line, so that their values may too. */
+function hasMergedColumns(run: TokenRun, partyLabels: Token[]): boolean {
+  const labels = partyLabels.filter(({ lineIndex }) => lineIndex < run[0].lineIndex);
+  return labels.length > 1 && labels.at(-1)?.lineIndex === labels.at(-2)?.lineIndex;
+}
+
 /** Lists the party labels, names and address parts of a title in reading order. */
 export function listPartyItems(tokens: Token[]): PartyItem[] {
-  const runs = joinLocalityCells(
-    groupWordRuns(tokens).filter(([{ type }]) => type !== 'partyDetail'),
+  const partyLabels = tokens.filter(getPartyLabelType);
+  const runs = groupWordRuns(tokens).filter(([{ type }]) => type !== 'partyDetail');
+  const lines = joinSplitLines(runs).map((run) => ({
+    run,
+    parts: run[0].type === 'word' ? splitAddressLine(joinTokenText(run)) : [],
+  }));
+  const isPrintedInCapitals = lines.some(({ parts }) =>
+    parts.some(({ type, text }) => type === 'locality' && !/[a-z]{2}/.test(text)),
   );
-  const partsByRun = runs.map((run) =>
-    run[0].type === 'word' ? splitAddressLine(joinText(run)) : [],
-  );
-  const cities = partsByRun.flat().filter(({ type }) => type === 'locality');
-  const isUppercase = cities.some(({ text }) => !/[a-z]{2}/.test(text));
 
-  const items: PartyItem[] = [];
-  let labelLineIndex = -1;
-  let hasColumns = false;
-  for (const [runIndex, run] of runs.entries()) {
-    const { lineIndex, blockIndex } = run[0];
-    const addItem = (part: Pick<PartyItem, 'type' | 'text' | 'state' | 'zip'>) => {
-      const partKey = toLookupKey([part.text, part.state, part.zip].join(''));
-      const partTokens = run.filter(({ key }) => partKey.includes(key));
-      items.push({ ...part, tokens: partTokens, lineIndex, blockIndex });
-    };
-    const labelType = getPartyLabelType(run[0]);
-    if (run[0].type === 'noLien') addItem({ type: 'none', text: run[0].text });
-    if (labelType) {
-      hasColumns = lineIndex === labelLineIndex;
-      labelLineIndex = lineIndex;
-      addItem({ type: labelType, text: run[0].text });
-    }
-    for (const { type, ...part } of partsByRun[runIndex] ?? []) {
-      if (type !== 'text' && !(type === 'possibleStreet' && isBusinessName(part.text))) {
-        addItem({ type, ...part });
-      } else if (!isOtherFieldValue(run, tokens)) {
-        const text = isUppercase ? removeMixedCaseWords(part.text) : part.text;
-        classifyText(text, hasColumns).forEach(addItem);
-      }
-    }
-  }
+  const listContents = (run: TokenRun, parts: LinePart[]): ItemContent[] => {
+    const phraseType = run[0].type === 'noLien' ? 'none' : getPartyLabelType(run[0]);
+    if (phraseType) return [{ type: phraseType, text: run[0].text }];
+    return parts.flatMap(({ type, ...part }) => {
+      if (type !== 'text') return [{ type, ...part }];
+      if (isOtherFieldValue(run, tokens)) return [];
+      const text = isPrintedInCapitals ? removeMixedCaseWords(part.text) : part.text;
+      return listNameContents(text, hasMergedColumns(run, partyLabels));
+    });
+  };
+  const items = lines.flatMap(({ run, parts }) =>
+    listContents(run, parts).map((content) => createItem(content, run)),
+  );
   return groupAdjacent(items, (_, item) => !getPartyLabelType(item)).flatMap(confirmStreets);
 }

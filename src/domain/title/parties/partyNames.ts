@@ -72,30 +72,6 @@ export function isNameLine(text: string): boolean {
     : key.length >= MIN_JOINED_NAME_LENGTH;
 }
 
-/** Splits a line in which OCR joined the names of two neighboring columns. */
-export function splitNameColumns(text: string): string[] {
-  const words = text.split(' ');
-  const keys = words.map(toLookupKey);
-  const isBusinessEnd = (key = '') => BUSINESS_SUFFIXES.has(key) || LENDER_WORDS.has(key);
-  const canSplitAt = (index: number) => index >= 2 && index <= words.length - 2;
-  const lenderWordIndex = keys.findIndex(
-    (key) => LENDER_WORDS.has(key) || /^(?:AUTO|MOTOR|FEDERAL|NATIONAL|STATE|COMMUNITY)$/.test(key),
-  );
-  const startsSecondName: ((key: string, index: number) => boolean)[] = [
-    (key, index) => key === keys[0] && keys[index + 1] === keys[1],
-    (key, index) =>
-      isBusinessEnd(keys[index - 1]) && !isBusinessEnd(key) && !/^(?:OF|AND|)$/.test(key),
-    (_, index) => /,$/.test(words[index] ?? '') && !isBusinessEnd(keys[index + 1]),
-    (_, index) => isLenderName(text) && hasConnector(words[index - 1] ?? ''),
-    (key, index) => isLenderName(text) && (key === 'FIRST' || index === lenderWordIndex - 1),
-  ];
-  const splitIndex = startsSecondName
-    .map((isStart) => keys.findIndex((key, index) => canSplitAt(index) && isStart(key, index)))
-    .find((index) => index >= 0);
-  if (splitIndex === undefined) return [text];
-  return [words.slice(0, splitIndex).join(' '), words.slice(splitIndex).join(' ')];
-}
-
 /** Splits a name line at AND, OR, `&` and `/`, except inside a business name. */
 export function splitCoOwners(text: string): string[] {
   const line = text.replace(OUTER_CONNECTOR_PATTERN, '');

@@ -1,4 +1,5 @@
 import { findStateAndZip } from './findStateAndZip';
+import { isBusinessName } from './partyNames';
 import type { StateCode } from '../../usStates';
 import {
   STREET_SUFFIXES,
@@ -24,20 +25,21 @@ const UNIT =
 const HOUSE_NUMBER = '(?:[NSEW]\\d+ ?)?[NSEW]?\\d{1,6}(?:-\\d+|[NS][EW]|-?[A-Z])?(?: 1/2)?';
 const PREDIRECTION = '(?:(?:[NS][EW]?|[EW])\\.? )?';
 const POSTDIRECTION = "(?: (?:[NS][EW]?|[EW]|EXT)\\b(?!['-])\\.?| (?:NORTH|SOUTH|EAST|WEST)$)?";
-const WORD = "(?:(?:[A-Z][\\w'.-]*|\\d+ ?(?:ST|ND|RD|TH)) )";
+const WORD = "(?:(?:[A-Z][\\w'.-]*|\\d+ ?(?:ST|ND|RD|TH|MILE)) )";
 const SUFFIX = `(?:${TERMINAL_STREET_SUFFIXES.join('|')})\\b\\.?${POSTDIRECTION}`;
 const ROUTE = '(?:HIGHWAY|HWY|ROUTE|RTE|RT|(?:COUNTY|CO|STATE|FARM|RANCH) (?:ROAD|RD)|CR|FM|SR)';
 const STREET_FORMS = [
   '(?:P[., ]*[O0][., ]*|POST OFFICE )B[O0]X ?[\\w?]+',
   '(?:(?:RR|HC|RT|ROUTE|RURAL ROUTE) ?\\d+,? )?BOX ?\\d+\\w?',
-  `${HOUSE_NUMBER} ${WORD}{0,2}${ROUTE} \\d{1,4}[A-Z]?\\b${POSTDIRECTION}`,
+  `${HOUSE_NUMBER} ${WORD}{0,2}${ROUTE} \\d{1,4}[A-Z]?\\b(?: RD\\b)?${POSTDIRECTION}`,
   `${HOUSE_NUMBER} [NSEW] \\d+ [NSEW]\\b`,
   `${HOUSE_NUMBER} ${WORD}{1,6}${SUFFIX}(?=$|,| \\d| ${UNIT})`,
   // Before other text, such as a city, the street ends at its first suffix.
   `${HOUSE_NUMBER} ${PREDIRECTION}(?:\\d{1,3} |${WORD}{1,5}?)${SUFFIX}`,
 ];
 const STREET_PATTERN = new RegExp(`(?:^| )(?:${STREET_FORMS.join('|')})`, 'i');
-const POSSIBLE_STREET_PATTERN = /^[NSEW]?\d{1,6} ?(?:[A-Z]{1,2} ?)?\d{0,3}[A-Z]{2}[\w '.-]{3,}$/i;
+const POSSIBLE_STREET_PATTERN =
+  /^(?=.{7})[NSEW]?\d{1,6} ?(?:[A-Z]{1,2} ?)?\d{0,3}[A-Z][A-Z'][\w '.-]+$/i;
 const LEADING_UNIT_PATTERN = new RegExp(`^${UNIT}(?:,? ${UNIT})?`, 'i');
 const TRAILING_UNIT_PATTERN = new RegExp(`${UNIT}$`, 'i');
 
@@ -49,6 +51,7 @@ function trimPunctuation(text: string): string {
 function hasStreetShape(text: string): boolean {
   const words = text.split(' ');
   const hasSuffix = words.length > 2 && STREET_SUFFIXES.has(toLookupKey(words.at(-1) ?? ''));
+  if (!hasSuffix && isBusinessName(text)) return false;
   return POSSIBLE_STREET_PATTERN.test(text) || (hasSuffix && /^[\w?]{0,5}[\d?]\w{0,4} /.test(text));
 }
 

@@ -14,12 +14,15 @@ export interface PhraseMatch extends Phrase {
 
 interface PhraseIndex {
   byKey: Map<string, Phrase>;
-  byFragment: Map<string, Phrase[]>;
+  /** Each value is indexed by key length. */
+  byFragment: Map<string, Phrase[][]>;
 }
 
 const CHARACTERS_PER_EDIT = 3.3;
 const MAX_EDIT_COUNT = 5;
 const MAX_LENGTH_DIFFERENCE = 3;
+const MAX_SHORT_LABEL_LENGTH = 5;
+const ENDING_PATTERN = /^(?:ID|NO|NR|TO|OF|OR|EE|YR|WT|NUM|NBR|WGT)$/;
 
 let phraseIndex: PhraseIndex | undefined;
 
@@ -33,9 +36,15 @@ function expandPattern(pattern: string): string[] {
   );
 }
 
-/** A misread key is compared only with the phrases that share one of these fragments. */
+/** A misread key is compared only with phrases of a similar length that share one fragment. */
 function listFragments(key: string): string[] {
   return [`^${key.slice(0, 2)}`, `${key.slice(-4, -2)}..`, `${key.slice(-2)}$`];
+}
+
+/** Short labels of no field resemble too many values: `BRAND` and `GRAND`, `AUDIT` and `AUDI`. */
+function requiresExactMatch({ key, type }: Phrase): boolean {
+  const isShortMinorLabel = key.length <= MAX_SHORT_LABEL_LENGTH && type.startsWith('other');
+  return key.length < CHARACTERS_PER_EDIT || isShortMinorLabel || AMBIGUOUS_LABELS.has(key);
 }
 
 function buildPhraseIndex(): PhraseIndex {
@@ -44,51 +53,56 @@ function buildPhraseIndex(): PhraseIndex {
     for (const key of patterns.split('\n').flatMap(expandPattern)) {
       const phrase = { key, type };
       index.byKey.set(key, phrase);
-      if (key.length < CHARACTERS_PER_EDIT || AMBIGUOUS_LABELS.has(key)) continue;
-      for (const fragment of listFragments(key)) {
-        const phrases = index.byFragment.get(fragment);
-        if (phrases) phrases.push(phrase);
-        else index.byFragment.set(fragment, [phrase]);
+      for (const fragment of requiresExactMatch(phrase) ? [] : listFragments(key)) {
+        const phrasesByLength = index.byFragment.get(fragment) ?? [];
+        (phrasesByLength[key.length] ??= []).push(phrase);
+        index.byFragment.set(fragment, phrasesByLength);
       }
     }
   }
   return index;
 }
 
-/** A missing ending is not a misreading: `VEHICLE` is not `VEHICLE ID`. */
-function lacksEnding(key: string, phraseKey: string): boolean {
-  return (
-    phraseKey.startsWith(key) &&
-    /^(?:ID|NO|NR|TO|OF|OR|EE|YR|WT|NUM|NBR|WGT)$/.test(phraseKey.slice(key.length))
+function getPhraseIndex(): PhraseIndex {
+  phraseIndex ??= buildPhraseIndex();
+  return phraseIndex;
+}
+
+function listSimilarPhrases(key: string): Set<Phrase> {
+  const lengthRange = Math.min(MAX_LENGTH_DIFFERENCE, Math.floor(key.length / CHARACTERS_PER_EDIT));
+  return new Set(
+    listFragments(key).flatMap((fragment) => {
+      const phrasesByLength = getPhraseIndex().byFragment.get(fragment) ?? [];
+      return phrasesByLength.slice(key.length - lengthRange, key.length + lengthRange + 1).flat();
+    }),
   );
 }
 
+/** A missing ending is not a misreading: `VEHICLE` is not `VEHICLE ID`. */
+function lacksEnding(key: string, phraseKey: string): boolean {
+  return phraseKey.startsWith(key) && ENDING_PATTERN.test(phraseKey.slice(key.length));
+}
+
 export function findExactPhrase(key: string): PhraseMatch | undefined {
-  phraseIndex ??= buildPhraseIndex();
-  const phrase = phraseIndex.byKey.get(key);
+  const phrase = getPhraseIndex().byKey.get(key);
   return phrase && { ...phrase, editCount: 0 };
 }
 
-/** Returns the phrase nearest to `key`, tolerating about one misread character in four. */
+/** Returns the phrase nearest to `key`, tolerating about three misread characters in ten. */
 export function findNearestPhrase(key: string): PhraseMatch | undefined {
-  phraseIndex ??= buildPhraseIndex();
   let bestMatch = findExactPhrase(key);
   if (bestMatch || key.length < CHARACTERS_PER_EDIT) return bestMatch;
 
-  let maxEditCount = MAX_EDIT_COUNT;
-  for (const fragment of listFragments(key)) {
-    for (const phrase of phraseIndex.byFragment.get(fragment) ?? []) {
-      if (
-        Math.abs(phrase.key.length - key.length) > MAX_LENGTH_DIFFERENCE ||
-        lacksEnding(key, phrase.key)
-      )
-        continue;
-      const editCount = distance(key, phrase.key);
-      const meanLength = (key.length + phrase.key.length) / 2;
-      if (editCount <= maxEditCount && editCount * CHARACTERS_PER_EDIT <= meanLength) {
-        bestMatch = { ...phrase, editCount };
-        maxEditCount = editCount - 1;
-      }
+  for (const phrase of listSimilarPhrases(key)) {
+    const editCount = distance(key, phrase.key);
+    const meanLength = (key.length + phrase.key.length) / 2;
+    const isNearest = bestMatch ? editCount < bestMatch.editCount : editCount <= MAX_EDIT_COUNT;
+    if (
+      isNearest &&
+      editCount * CHARACTERS_PER_EDIT <= meanLength &&
+      !lacksEnding(key, phrase.key)
+    ) {
+      bestMatch = { ...phrase, editCount };
     }
   }
   return bestMatch;

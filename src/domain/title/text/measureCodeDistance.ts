@@ -5,7 +5,7 @@ import { isStateCode } from '../../usStates';
 const BONUS_BY_CODE_LENGTH = [0, 0, 0.75, 2, 2.5];
 const FULL_WORD_BONUS = 3;
 const STATE_CODE_PENALTY = 0.5;
-const NOISE_PENALTY = 4;
+const NOISE_PENALTY = 3;
 /** Letters whose two cases differ only in size. */
 const CASE_AMBIGUOUS_LETTERS = /[ckopsuvwxz]/g;
 

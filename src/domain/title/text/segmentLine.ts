@@ -15,6 +15,7 @@ const MAX_INLINE_LABEL_SPAN_COUNT = 10;
 const MIN_SENTENCE_WORD_COUNT = 7;
 /** One edit turns a shorter label into a name: `MAKE` and `MIKE`, `BRANDS` and `BRANDY`. */
 const MIN_DISTINCTIVE_LENGTH = 7;
+const ADDRESS_PATTERN = /^[A-Z ,.]{3,24} [A-Z]{2} \d{5}(?:-\d{4})?$/;
 /** A legend's code, such as `A -` or `1.`, or a misread checkbox at the start of a line. */
 const STATUS_MARKER_PATTERN = /(?:^| )(?:\w{1,2} ?=|\w ?[-.)])$|^(?!\d\d)\S{1,2}$/;
 
@@ -27,7 +28,7 @@ function countSentenceWords(words: string[]): number {
 }
 
 function countLowercaseWords(words: string[]): number {
-  return words.filter((word) => /^[a-z]{2}/.test(word)).length;
+  return words.filter((word) => /^(?!(?:de|del|la|van|von)$)[a-z]{2}/.test(word)).length;
 }
 
 function hasLowercase(words: string[]): boolean {
@@ -103,7 +104,11 @@ function joinStatusMarkers(segments: Segment[]): Segment[] {
 export function segmentLine(words: string[]): Segment[] {
   const isLongSentence =
     countSentenceWords(words) >= 2 || countLowercaseWords(words) >= MIN_SENTENCE_WORD_COUNT;
-  let spans = findPhraseSpans(words, isLongSentence ? findExactPhrase : findNearestPhrase);
+  const isAddress = ADDRESS_PATTERN.test(words.join(' '));
+  let spans = findPhraseSpans(
+    words,
+    isLongSentence || isAddress ? findExactPhrase : findNearestPhrase,
+  );
   let otherWords = spans.flatMap((span) => (span.match ? [] : span.words));
   if (
     spans.some(isReliable) &&

@@ -9,7 +9,7 @@ export interface Line {
   blockIndex: number;
 }
 
-/** Applied in order, to remove specks and to restore the spaces that OCR drops or inserts. */
+/** Applied in order, to remove noise and to restore the spaces that OCR drops or inserts. */
 const REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
   [/[‘’`]/g, "'"],
   [/[–—]/g, '-'],
@@ -17,6 +17,7 @@ const REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
   [/\b(title|document|control|vin|plate) ?#/gi, '$1 NO '],
   [/ ?([:,])(?!\d{3}(?!\d))|(:)/g, '$1$2 '],
   [/([a-z]{3}\.?|\bN[Oo]\.)(?=[A-Z]{2}|[A-Z]?\d\d)/g, '$1 '],
+  [/^(OWNER(?:\(S\))?(?!SHIP)|MAKE(?=\S+$)|MODEL|COLOR(?!ADO))(?=[A-Z]{3})/, '$1 '],
   [/(NUMBER|TITLE ?NO|ODOMETER|READING|MILEAGE|YEAR|\bVIN)(?=[A-Z]?\d)/g, '$1 '],
   [/(\d)[/-]?(?=(?:MI|KM)\b|MILES|ACTUAL|NOT|EXEMPT|EXCEEDS)/g, '$1 '],
   [/\b((?:19|20)\d\d)(?=[A-Z]{3,}\b)/g, '$1 '],

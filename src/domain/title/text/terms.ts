@@ -1,9 +1,11 @@
 import type { Token } from './tokenizeLines';
 import { groupAdjacent, type NonEmptyArray } from '../collections';
 
+export type TokenRun = NonEmptyArray<Token>;
+
 /** Consecutive words of one line: a candidate for a field's value. */
 export interface Term {
-  tokens: NonEmptyArray<Token>;
+  tokens: TokenRun;
   text: string;
   key: string;
   /** True when only phrases or the line's ends border the term. */
@@ -17,8 +19,12 @@ export interface FieldMatch<Value> {
 
 const MAX_TERM_WORD_COUNT = 4;
 
+export function joinTokenText(tokens: Token[]): string {
+  return tokens.map(({ text }) => text).join(' ');
+}
+
 /** Groups the consecutive words of each line. Each phrase is a group of its own. */
-export function groupWordRuns(tokens: Token[]): NonEmptyArray<Token>[] {
+export function groupWordRuns(tokens: Token[]): TokenRun[] {
   return groupAdjacent(
     tokens,
     (previous, current) =>
@@ -34,8 +40,8 @@ function listRunTerms(run: Token[]): Term[] {
     for (let end = run.length; end > start; end--) {
       const isIsolated = end - start === run.length;
       if (end - start > MAX_TERM_WORD_COUNT && !isIsolated) continue;
-      const tokens: Term['tokens'] = [firstToken, ...run.slice(start + 1, end)];
-      const text = tokens.map((token) => token.text).join(' ');
+      const tokens: TokenRun = [firstToken, ...run.slice(start + 1, end)];
+      const text = joinTokenText(tokens);
       terms.push({ tokens, text, key: tokens.map(({ key }) => key).join(''), isIsolated });
     }
     return terms;
