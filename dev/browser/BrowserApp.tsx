@@ -4,18 +4,14 @@ import { useWindowDimensions } from 'react-native';
 import { createBrowserAdapters } from './createBrowserAdapters';
 import { DevControls } from './DevControls';
 import { startFileStoreWorker } from './fileStore';
+import { storeRequestedSampleDeals } from './sampleDealsRequest';
 import { App } from '../../src/App';
 
 /** Matches the media query of public/index.html. */
 const MIN_WIDE_WINDOW_WIDTH = 900;
 
 const adapters = createBrowserAdapters();
-
-async function prepareStorage(): Promise<void> {
-  await startFileStoreWorker();
-}
-
-const storagePromise = prepareStorage();
+const storagePromise = startFileStoreWorker().then(() => storeRequestedSampleDeals(adapters));
 
 export default function BrowserApp() {
   use(storagePromise);

@@ -1,6 +1,7 @@
 import { createPortal } from 'react-dom';
 
 import { parseBillingOutcome, useDevSettings } from './devSettings';
+import { reloadWithSampleDeals } from './sampleDealsRequest';
 import { FAKE_BILLING_OUTCOMES } from '../fakeBilling';
 
 /** Rendered outside the app's root. public/index.html holds its styles. */
@@ -30,7 +31,7 @@ export function DevControls() {
         />{' '}
         Deny camera
       </label>
-      <button onClick={() => location.assign('/?samples=1')}>Load sample deals</button>
+      <button onClick={reloadWithSampleDeals}>Load sample deals</button>
     </aside>,
     document.body,
   );
