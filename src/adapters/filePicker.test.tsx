@@ -1,25 +1,51 @@
-import { deviceFilePicker } from './filePicker';
+import { Platform } from 'react-native';
 
-const mockDeleteFile = jest.fn();
+import { deviceFilePicker } from './filePicker';
 
 jest.mock('expo-file-system', () => ({
   Paths: { cache: 'file:///cache' },
-  Directory: jest.fn((...segments: string[]) => ({ uri: `${segments.join('/')}/` })),
-  File: jest.fn((uri: string) => ({ exists: true, delete: () => mockDeleteFile(uri) })),
+  File: Object.assign(
+    jest.fn((...segments: string[]) => ({
+      uri: segments.join('/'),
+      parentDirectory: { create: jest.fn() },
+    })),
+    { pickFileAsync: jest.fn() },
+  ),
 }));
 
-afterEach(() => mockDeleteFile.mockClear());
+const { File } = jest.requireMock('expo-file-system');
 
-describe('releasePickedFile', () => {
-  it("deletes the app's copy", async () => {
-    await deviceFilePicker.releasePickedFile('file:///cache/FilePicker/backup.zip');
+function mockPickedFile() {
+  const pickedFile = { copy: jest.fn(), move: jest.fn() };
+  File.pickFileAsync.mockResolvedValue({ canceled: false, result: pickedFile });
+  return pickedFile;
+}
 
-    expect(mockDeleteFile).toHaveBeenCalledWith('file:///cache/FilePicker/backup.zip');
+it('returns null when the user cancels', async () => {
+  File.pickFileAsync.mockResolvedValue({ canceled: true, result: null });
+
+  expect(await deviceFilePicker.pickZipFile()).toBeNull();
+});
+
+it("moves the system's temporary copy into the cache on iOS", async () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+  const pickedFile = mockPickedFile();
+
+  const uri = await deviceFilePicker.pickZipFile();
+
+  expect(pickedFile.move).toHaveBeenCalledWith(expect.objectContaining({ uri }), {
+    overwrite: true,
   });
+});
 
-  it("keeps the user's original", async () => {
-    await deviceFilePicker.releasePickedFile('content://downloads/document/backup.zip');
+it("copies the user's original without moving it on Android", async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const pickedFile = mockPickedFile();
 
-    expect(mockDeleteFile).not.toHaveBeenCalled();
+  const uri = await deviceFilePicker.pickZipFile();
+
+  expect(pickedFile.copy).toHaveBeenCalledWith(expect.objectContaining({ uri }), {
+    overwrite: true,
   });
+  expect(pickedFile.move).not.toHaveBeenCalled();
 });

@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
 export interface FilePicker {
@@ -15,26 +15,29 @@ const ZIP_MIME_TYPES = [
   'application/octet-stream',
 ];
 
-function getCopyDirectory(): Directory {
-  return new Directory(Paths.cache, 'FilePicker');
+function getCachedCopy(): File {
+  return new File(Paths.cache, 'FilePicker', 'picked.zip');
 }
 
 export const deviceFilePicker: FilePicker = {
   async pickZipFile() {
-    const { result: file } = await File.pickFileAsync({ mimeTypes: ZIP_MIME_TYPES });
-    if (!file) return null;
-    // Android returns the content URI of the original.
-    if (Platform.OS === 'android') return file.uri;
+    const { result: pickedFile } = await File.pickFileAsync({ mimeTypes: ZIP_MIME_TYPES });
+    if (!pickedFile) return null;
 
-    // iOS returns a copy in tmp/, where clearing the cache would not reach it.
-    const copyDirectory = getCopyDirectory();
-    copyDirectory.create({ idempotent: true });
-    await file.move(copyDirectory, { overwrite: true });
-    return file.uri;
+    const cachedCopy = getCachedCopy();
+    cachedCopy.parentDirectory.create({ idempotent: true });
+    if (Platform.OS === 'ios') {
+      // iOS returns its own copy in tmp/, where clearing the cache would not reach it.
+      await pickedFile.move(cachedCopy, { overwrite: true });
+    } else {
+      // Android returns the original as a content URI, which need not support seeking.
+      await pickedFile.copy(cachedCopy, { overwrite: true });
+    }
+    return cachedCopy.uri;
   },
 
-  async releasePickedFile(uri) {
-    const file = new File(uri);
-    if (uri.startsWith(getCopyDirectory().uri) && file.exists) file.delete();
+  async releasePickedFile() {
+    const cachedCopy = getCachedCopy();
+    if (cachedCopy.exists) cachedCopy.delete();
   },
 };
