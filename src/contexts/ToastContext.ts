@@ -1,0 +1,11 @@
+import { createContext } from 'react';
+
+import { useRequiredContext } from './useRequiredContext';
+
+type ShowToast = (message: string) => void;
+
+export const ToastContext = createContext<ShowToast | null>(null);
+
+export function useToast(): ShowToast {
+  return useRequiredContext(ToastContext, 'ToastContext');
+}

@@ -1,0 +1,18 @@
+export const common = {
+  locale: 'en-US',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  done: 'Done',
+  edit: 'Edit',
+  loading: 'Loading',
+  next: 'Next',
+  retry: 'Retry',
+  save: 'Save',
+  optional: (label: string) => `${label} (optional)`,
+  unsavedTitle: 'Save your changes?',
+  unsavedMessage: "Your latest changes aren't saved yet.",
+  saveChanges: 'Save changes',
+  discardChanges: 'Discard changes',
+  keepEditing: 'Keep editing',
+};

@@ -1,0 +1,31 @@
+export const detail = {
+  title: 'Deal',
+  moreActions: 'More actions',
+  continue: 'Continue',
+  viewPdf: 'View PDF',
+  sharePdf: 'Share PDF',
+  updateAndShare: 'Update and share PDF',
+  editSection: (section: string) => `Edit ${section.toLowerCase()}`,
+  notEntered: 'Not entered yet',
+  outdatedMessage: 'It is rebuilt the next time you view, share or print it.',
+  outdatedAfterSigningMessage:
+    'The deal changed after signing. The next PDF has the new details and says so.',
+  changedTitle: 'Changed after signing',
+  changedMessage: 'The PDF says what changed. New signatures remove that statement.',
+  signatureSources: {
+    drawn: (date: string) => `Signed on screen, ${date}`,
+    title_crop: (date: string) => `Adopted from the title, ${date}`,
+  },
+  photos: 'Photos',
+  openPhoto: 'Tap to zoom in',
+  notaryPage: 'Notary page',
+  included: 'Included',
+  duplicate: 'Duplicate as a new deal',
+  duplicateHint: 'Copies the vehicle only',
+  delete: 'Delete deal',
+  deleteTitle: 'Delete this deal?',
+  deleteMessage:
+    "Its details, photos, signatures and PDF are erased from this phone. This can't be undone, and it doesn't give back a free PDF or change your subscription.",
+  confirmDelete: 'Delete',
+  deleted: 'Deal deleted',
+};

@@ -1,0 +1,20 @@
+export const errors = {
+  saveFailed: "Couldn't save. What you entered is still here. Free up some space and try again.",
+  photoFailed: "Couldn't save the photo. Free up some space or try another one.",
+  pdfFailed: "Couldn't create the PDF. Your deal is saved. Free up some space and try again.",
+  shareFailed: "Couldn't share the PDF. Free up some space and try again.",
+  printFailed: "Couldn't print the PDF. Try again, or share it instead.",
+  deleteFailed: "Couldn't finish deleting. Close and reopen the app, then check again.",
+  settingsFailed: "Couldn't open Settings. Open them from your home screen.",
+  loadTitle: "Couldn't load this",
+  loadMessage: 'Nothing was changed. Try again.',
+  databaseTitle: "Couldn't open your deals",
+  databaseMessage:
+    "Nothing was deleted. Make sure the phone has free space and Signover is up to date, then try again. Don't uninstall the app: that would erase your deals.",
+  crashTitle: 'Something went wrong',
+  crashMessage: 'Your saved deals are safe. Try again, or close and reopen the app.',
+  crashDetails: 'Technical details',
+  notFoundTitle: 'Nothing here',
+  notFoundMessage: "This page doesn't exist, or the deal was deleted.",
+  goToDeals: 'Go to deals',
+};

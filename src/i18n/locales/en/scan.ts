@@ -1,0 +1,20 @@
+export const scan = {
+  title: 'Scan title',
+  heading: 'Photograph the front',
+  tipFlat: 'Lay the title flat, all four corners in view',
+  tipLight: 'Use even light, without glare',
+  tipPrivate: 'The photo is read on this phone',
+  takePhoto: 'Take photo',
+  choosePhoto: 'Choose photo',
+  skipScan: 'Skip scan',
+  typeFields: 'Type the fields',
+  reading: 'Reading the title…',
+  unreadable: "Couldn't read title, try better light",
+  readerFailed: "Text recognition didn't work this time",
+  retryOrType: 'Try another photo, or type the fields yourself.',
+  cameraDeniedTitle: 'Camera access is off',
+  cameraDeniedMessage:
+    'Signover needs the camera to photograph the title. Allow it in Settings, or choose a photo from your library.',
+  openSettings: 'Open Settings',
+  photoNames: { title: 'Title photo', signature: 'Second photo' },
+};

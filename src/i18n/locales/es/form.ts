@@ -1,0 +1,40 @@
+import type { form as englishForm } from '../en/form';
+
+export const form: typeof englishForm = {
+  stepProgress: (step, stepCount) => `Paso ${step} de ${stepCount}`,
+  sourceTags: { scan: 'escaneado', vin: 'del VIN' },
+  optional: 'Opcional',
+  noState: 'Sin elegir',
+  signerName: 'Nombre de quien firma',
+  addBusiness: 'Agregar negocio',
+  addParty: { coSeller: 'Agregar otro vendedor', coBuyer: 'Agregar otro comprador' },
+  remove: 'Quitar',
+  removeParty: (role) => `Quitar ${role.toLowerCase()}`,
+  removeTitle: (role) => `¿Quitar al ${role.toLowerCase()}?`,
+  removeMessage: 'Sus datos y su firma se quitarán de esta venta.',
+  addressMissing:
+    'La declaración federal del odómetro pide la dirección completa. El PDF deja una línea en blanco.',
+  errors: {
+    required: {
+      vin: 'Escriba el VIN',
+      year: 'Escriba el año',
+      make: 'Escriba la marca',
+      model: 'Escriba el modelo',
+      odometer: 'Escriba la lectura',
+      salePrice: 'Escriba el precio',
+    },
+    nameRequired: (role) => `Escriba el nombre del ${role.toLowerCase()}`,
+    tooLong: (maxLength) => `Use ${maxLength} caracteres como máximo`,
+    yearRange: (minYear, maxYear) => `Escriba un año entre ${minYear} y ${maxYear}`,
+    zipFormat: 'Use 5 o 9 dígitos',
+    vinCharacters: 'Un VIN solo tiene letras y dígitos',
+    vinForbiddenLetters: 'Un VIN no lleva I, O ni Q. Pruebe con 1 o 0.',
+    vinLength: 'Un VIN tiene 17 caracteres, salvo antes de 1981',
+    vinPreStandardLength: 'Antes de 1981, un VIN tiene de 5 a 17 caracteres',
+    odometerFormat: 'Use un número entero sin punto decimal, como 148,220',
+    odometerRange: 'La lectura no puede superar 9,999,999',
+    priceFormat: 'Escriba un monto en dólares, como 3,850',
+    priceAmbiguous: 'Las comas o los puntos no están claros. Escríbalo como 3,850 o 3,850.50',
+    priceRange: 'El monto no puede superar $10,000,000',
+  },
+};
