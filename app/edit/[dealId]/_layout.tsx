@@ -1,0 +1,1 @@
+export { DealEditorLayout as default } from '../../../src/screens/DealEditorLayout';

@@ -1,0 +1,1 @@
+export { SaleDetailsScreen as default } from '../../../src/screens/SaleDetailsScreen';

@@ -1,0 +1,16 @@
+import { Stack } from 'expo-router';
+import type { PropsWithChildren } from 'react';
+
+import { useColors } from '../hooks/useColors';
+
+/** Each screen draws its own header. */
+export function StackNavigator({ children }: PropsWithChildren) {
+  const colors = useColors();
+  return (
+    <Stack
+      screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
+    >
+      {children}
+    </Stack>
+  );
+}

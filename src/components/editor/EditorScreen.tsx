@@ -1,0 +1,44 @@
+import { useCallback, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import type { View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+
+import type { EditorStep } from '../../hooks/navigation';
+import { spacing } from '../../theme/spacing';
+import { ScrollScreen } from '../ui';
+import { EditorHeader } from './EditorHeader';
+import { ScrollToViewContext } from './ScrollAnchor';
+
+interface EditorScreenProps {
+  step: EditorStep;
+  title: string;
+  footer: ReactNode;
+}
+
+/** One step of a deal. It scrolls to the `ScrollAnchor` that the editor's `scrollTarget` names. */
+export function EditorScreen({
+  step,
+  title,
+  footer,
+  children,
+}: PropsWithChildren<EditorScreenProps>) {
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const contentRef = useRef<View>(null);
+
+  const scrollToView = useCallback((view: View) => {
+    if (!contentRef.current) return;
+    view.measureLayout(contentRef.current, (_x, y) =>
+      scrollViewRef.current?.scrollTo({ y: y - spacing.sm }),
+    );
+  }, []);
+
+  return (
+    <ScrollScreen
+      header={<EditorHeader step={step} title={title} />}
+      footer={footer}
+      scrollViewRef={scrollViewRef}
+      contentRef={contentRef}
+    >
+      <ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext>
+    </ScrollScreen>
+  );
+}

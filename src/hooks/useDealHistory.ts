@@ -1,0 +1,67 @@
+import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useMemo, useState } from 'react';
+
+import { useDependencies } from '../contexts/DependenciesContext';
+import { groupDealsByMonth, type DealFilter } from '../domain/deal/dealList';
+import {
+  loadDealPage,
+  loadDealTotals,
+  loadSaleYears,
+  type DealPage,
+} from '../services/dealHistory';
+
+/** `data` is empty when there is no deal. */
+export function useSaleYears() {
+  const dependencies = useDependencies();
+  return useQuery({ queryKey: ['saleYears'], queryFn: () => loadSaleYears(dependencies) });
+}
+
+export function useDealHistory(saleYears: number[]) {
+  const dependencies = useDependencies();
+  const [searchQuery, setSearchQuery] = useState('');
+  const [selectedYear, setSelectedYear] = useState<number | null>(null);
+  // Deleting a year's last deal removes its chip, and with it the filter.
+  const filter: DealFilter = {
+    searchQuery,
+    saleYear: saleYears.find((year) => year === selectedYear) ?? null,
+  };
+
+  const pagesQuery = useInfiniteQuery({
+    queryKey: ['dealPages', filter],
+    queryFn: ({ pageParam }) => loadDealPage(dependencies, filter, pageParam),
+    initialPageParam: null as DealPage['nextCursor'],
+    getNextPageParam: (page) => page.nextCursor,
+    placeholderData: keepPreviousData,
+  });
+  const { data: totals } = useQuery({
+    queryKey: ['dealTotals', filter],
+    queryFn: () => loadDealTotals(dependencies, filter),
+    placeholderData: keepPreviousData,
+  });
+
+  const pages = pagesQuery.data?.pages;
+  const monthGroups = useMemo(
+    () => groupDealsByMonth(pages?.flatMap((page) => page.deals) ?? []),
+    [pages],
+  );
+
+  function loadNextPage() {
+    if (pagesQuery.hasNextPage) void pagesQuery.fetchNextPage({ cancelRefetch: false });
+  }
+
+  function clearFilter() {
+    setSearchQuery('');
+    setSelectedYear(null);
+  }
+
+  return {
+    filter,
+    monthGroups,
+    totals,
+    pagesQuery,
+    setSearchQuery,
+    setSelectedYear,
+    clearFilter,
+    loadNextPage,
+  };
+}
