@@ -3,12 +3,12 @@ import { FlatList, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { NotFoundScreen } from './NotFoundScreen';
+import { PendingScreen } from './PendingScreen';
 import { UncostedDealRow } from '../components/records/UncostedDealRow';
 import {
   Button,
   IconTile,
   MessageView,
-  QueryFallback,
   Screen,
   ScreenHeader,
   ScrollScreen,
@@ -27,14 +27,7 @@ export function UncostedDealsScreen() {
   const header = <ScreenHeader title={t.report.uncostedTitle} />;
 
   if (!Number.isInteger(year)) return <NotFoundScreen />;
-  if (!query.data) {
-    return (
-      <ScrollScreen header={header}>
-        <QueryFallback query={query} />
-      </ScrollScreen>
-    );
-  }
-
+  if (!query.data) return <PendingScreen title={t.report.uncostedTitle} query={query} />;
   if (query.data.length === 0) {
     return (
       <ScrollScreen

@@ -1,0 +1,1 @@
+export { SellerProfileScreen as default } from '../../src/screens/SellerProfileScreen';
