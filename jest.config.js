@@ -1,13 +1,14 @@
 const NODE_TEST_PATTERN = '<rootDir>/{src,dev,plugins,scripts}/**/*.test.ts';
 const COMPONENT_TEST_PATTERN = '<rootDir>/src/**/*.test.tsx';
 const ACCEPTANCE_TEST_PATTERN = '<rootDir>/test/acceptance/**/*.test.tsx';
+const CONSOLE_SETUP = '<rootDir>/test/setupConsole.ts';
 
 function createPlatformProject(platform, testMatch) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-worklets/jest/resolver',
-    setupFilesAfterEnv: ['<rootDir>/test/setupNative.ts'],
+    setupFilesAfterEnv: [CONSOLE_SETUP, '<rootDir>/test/setupNative.ts'],
     testMatch,
   };
 }
@@ -16,7 +17,12 @@ module.exports = {
   // The first screen test of a run also transforms React Native.
   testTimeout: 120_000,
   projects: [
-    { displayName: 'node', testEnvironment: 'node', testMatch: [NODE_TEST_PATTERN] },
+    {
+      displayName: 'node',
+      testEnvironment: 'node',
+      setupFilesAfterEnv: [CONSOLE_SETUP],
+      testMatch: [NODE_TEST_PATTERN],
+    },
     createPlatformProject('ios', [COMPONENT_TEST_PATTERN, ACCEPTANCE_TEST_PATTERN]),
     createPlatformProject('android', [ACCEPTANCE_TEST_PATTERN]),
   ],
