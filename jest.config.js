@@ -1,3 +1,6 @@
+// West of UTC, so that a local date that is derived from UTC fails a test.
+process.env.TZ = 'America/Los_Angeles';
+
 const NODE_TEST_PATTERN = '<rootDir>/{src,dev,plugins,scripts}/**/*.test.ts';
 const COMPONENT_TEST_PATTERN = '<rootDir>/src/**/*.test.tsx';
 const ACCEPTANCE_TEST_PATTERN = '<rootDir>/test/acceptance/**/*.test.tsx';

@@ -1,6 +1,9 @@
 import { createDeal, EMPTY_PARTY } from '../src/domain/deal/createDeal';
 import { getDealTerms, listPartyRoles } from '../src/domain/deal/dealTerms';
 import type { Deal, Party, PartyRole, Vehicle } from '../src/domain/deal/types';
+import { createDealForm } from '../src/domain/form/formConversion';
+import { setFieldValues } from '../src/domain/form/formEdits';
+import type { DealForm, FormValues } from '../src/domain/form/formFields';
 
 export const DEAL_ID = '7f3a91c2-5b1e-4c7a-9d42-0a6e8b3f1c55';
 
@@ -75,4 +78,13 @@ export function buildSignedDeal(overrides: DealOverrides = {}): Deal {
 export function buildCompletedDeal(overrides: DealOverrides = {}): Deal {
   const pdfPath = `deals/${overrides.id ?? DEAL_ID}/bill-of-sale.pdf`;
   return buildSignedDeal({ status: 'completed', pdfPath, ...overrides });
+}
+
+/** Builds the valid form of `buildDeal`, with `typedValues` typed over it. */
+export function buildForm(typedValues: Partial<FormValues> = {}): DealForm {
+  return setFieldValues(createDealForm(buildDeal()), typedValues);
+}
+
+export function buildEmptyForm(typedValues: Partial<FormValues> = {}): DealForm {
+  return setFieldValues(createDealForm(createDeal(DEAL_ID, new Date())), typedValues);
 }

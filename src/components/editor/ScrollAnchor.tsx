@@ -32,7 +32,7 @@ export function ScrollAnchor({ name, style, children }: PropsWithChildren<Scroll
   );
 
   return (
-    <View ref={viewRef} collapsable={false} style={style}>
+    <View ref={viewRef} testID={name} collapsable={false} style={style}>
       {children}
     </View>
   );

@@ -22,6 +22,7 @@ import {
 
 export type FieldError =
   | 'required'
+  | 'signerRequired'
   | 'tooLong'
   | 'zipFormat'
   | 'vinCharacters'
@@ -109,6 +110,8 @@ export function validateField(
   if (fieldKey === 'year') return validateYear(text);
   if (fieldKey === 'odometer') return validateOdometer(values);
   if (fieldKey === 'salePrice') return validatePrice(text);
-  if (REQUIRED_TEXT_KEYS.includes(fieldKey) && text.trim() === '') return 'required';
+  if (REQUIRED_TEXT_KEYS.includes(fieldKey) && text.trim() === '') {
+    return role && values[`${role}.businessName`] ? 'signerRequired' : 'required';
+  }
   return validateOptionalText(fieldKey, text);
 }

@@ -24,6 +24,7 @@ export const form = {
     nameRequired: (role: string) => `Enter the ${role.toLowerCase()}'s name`,
     tooLong: (maxLength: number) => `Use at most ${maxLength} characters`,
     yearRange: (minYear: number, maxYear: number) => `Enter a year from ${minYear} to ${maxYear}`,
+    signerRequired: 'Enter the name of the person who signs',
     zipFormat: 'Use 5 or 9 digits',
     vinCharacters: 'A VIN has only letters and digits',
     vinForbiddenLetters: 'A VIN has no I, O or Q. Try 1 or 0.',

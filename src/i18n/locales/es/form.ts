@@ -26,6 +26,7 @@ export const form: typeof englishForm = {
     nameRequired: (role) => `Escriba el nombre del ${role.toLowerCase()}`,
     tooLong: (maxLength) => `Use ${maxLength} caracteres como máximo`,
     yearRange: (minYear, maxYear) => `Escriba un año entre ${minYear} y ${maxYear}`,
+    signerRequired: 'Escriba el nombre de quien firma',
     zipFormat: 'Use 5 o 9 dígitos',
     vinCharacters: 'Un VIN solo tiene letras y dígitos',
     vinForbiddenLetters: 'Un VIN no lleva I, O ni Q. Pruebe con 1 o 0.',
