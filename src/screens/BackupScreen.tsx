@@ -14,7 +14,7 @@ export function BackupScreen() {
   function renderContent() {
     if (restore.step) return <RestoreSteps restore={restore} />;
     if (creation.step) return <BackupCreationSteps creation={creation} />;
-    return <BackupOverview createFile={creation.createFile} chooseFile={restore.chooseFile} />;
+    return <BackupOverview createAction={creation.createAction} pickAction={restore.pickAction} />;
   }
 
   return (
@@ -22,7 +22,7 @@ export function BackupScreen() {
       {renderContent()}
       <ProgressDialog title={t.backup.creating} task={creation.task} />
       <ProgressDialog
-        title={restore.restoreFile.isRunning ? t.backup.restoring : t.backup.checking}
+        title={restore.restoreAction.isRunning ? t.backup.restoring : t.backup.checking}
         task={restore.task}
       />
     </>

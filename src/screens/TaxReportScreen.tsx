@@ -1,3 +1,4 @@
+import { PendingScreen } from './PendingScreen';
 import { ProfitCard } from '../components/records/ProfitCard';
 import { ProgressDialog } from '../components/records/ProgressDialog';
 import { SalesCard } from '../components/records/SalesCard';
@@ -7,7 +8,6 @@ import {
   FilterChips,
   IconTile,
   MessageView,
-  QueryFallback,
   ScreenHeader,
   ScrollScreen,
   Text,
@@ -18,17 +18,10 @@ import { useTranslations } from '../hooks/useTranslations';
 
 export function TaxReportScreen() {
   const t = useTranslations();
-  const { query, years, report, selectYear, exportYear, task } = useTaxReport();
+  const { query, years, report, selectYear, exportAction, task } = useTaxReport();
   const header = <ScreenHeader title={t.report.title} />;
 
-  if (!query.data) {
-    return (
-      <ScrollScreen header={header}>
-        <QueryFallback query={query} />
-      </ScrollScreen>
-    );
-  }
-
+  if (!query.data) return <PendingScreen title={t.report.title} query={query} />;
   if (!report) {
     return (
       <ScrollScreen
@@ -51,8 +44,8 @@ export function TaxReportScreen() {
         <Button
           label={t.report.exportYear(report.year)}
           icon="share-outline"
-          isLoading={exportYear.isRunning}
-          onPress={() => exportYear.start(report.year)}
+          isLoading={exportAction.isRunning}
+          onPress={() => exportAction.start(report.year)}
         />
       }
     >

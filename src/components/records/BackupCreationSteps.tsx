@@ -11,20 +11,23 @@ import { Button, Card, DetailRow, Notice } from '../ui';
 /** The current step of making a backup. Renders nothing before the first. */
 export function BackupCreationSteps({ creation }: { creation: BackupCreation }) {
   const t = useTranslations();
-  const { step, createFile, shareFile, clearStep } = creation;
+  const { step, createAction, shareAction, clearStep } = creation;
   if (!step) return null;
   if (step.kind === 'refused') {
     return (
       <BackupRefusal
         problem={step.problem}
         retryLabel={t.common.retry}
-        retry={createFile}
+        retryAction={createAction}
         onClose={clearStep}
       />
     );
   }
 
-  const shareProps = { isLoading: shareFile.isRunning, onPress: () => shareFile.start(step.file) };
+  const shareProps = {
+    isLoading: shareAction.isRunning,
+    onPress: () => shareAction.start(step.file),
+  };
   if (step.kind === 'shared') {
     return (
       <BackupStep

@@ -9,12 +9,12 @@ import { spacing } from '../../theme/spacing';
 import { Button, ListGroup, ListRow, QueryFallback, ScreenHeader, ScrollScreen } from '../ui';
 
 interface BackupOverviewProps {
-  createFile: Action;
-  chooseFile: Action;
+  createAction: Action;
+  pickAction: Action;
 }
 
 /** Without a deal there is nothing to back up, so restoring becomes the primary action. */
-export function BackupOverview({ createFile, chooseFile }: BackupOverviewProps) {
+export function BackupOverview({ createAction, pickAction }: BackupOverviewProps) {
   const t = useTranslations();
   const query = useBackupStatus();
   const header = <ScreenHeader title={t.backup.title} />;
@@ -27,7 +27,7 @@ export function BackupOverview({ createFile, chooseFile }: BackupOverviewProps) 
   }
 
   const hasDeals = query.data.dealCount > 0;
-  const primaryAction = hasDeals ? createFile : chooseFile;
+  const primaryAction = hasDeals ? createAction : pickAction;
   return (
     <ScrollScreen
       header={header}
@@ -48,8 +48,8 @@ export function BackupOverview({ createFile, chooseFile }: BackupOverviewProps) 
             title={t.backup.restore}
             subtitle={t.backup.restoreHint}
             hasChevron
-            isLoading={chooseFile.isRunning}
-            onPress={chooseFile.start}
+            isLoading={pickAction.isRunning}
+            onPress={pickAction.start}
           />
         </ListGroup>
       )}

@@ -16,18 +16,20 @@ const PROBLEM_ICONS: Record<BackupProblem, IconName> = {
 interface BackupRefusalProps {
   problem: BackupProblem;
   retryLabel: string;
-  retry: Action;
+  retryAction: Action;
   onClose: () => void;
 }
 
-export function BackupRefusal({ problem, retryLabel, retry, onClose }: BackupRefusalProps) {
+export function BackupRefusal({ problem, retryLabel, retryAction, onClose }: BackupRefusalProps) {
   const t = useTranslations();
   return (
     <BackupStep
       {...t.backup.problems[problem]}
       icon={PROBLEM_ICONS[problem]}
       tone="error"
-      footer={<Button label={retryLabel} isLoading={retry.isRunning} onPress={retry.start} />}
+      footer={
+        <Button label={retryLabel} isLoading={retryAction.isRunning} onPress={retryAction.start} />
+      }
       onClose={onClose}
     >
       <Notice tone="neutral" icon="shield-checkmark-outline" message={t.backup.dataUntouched} />

@@ -4,23 +4,17 @@ import { StyleSheet, View } from 'react-native';
 import { CostRows } from './CostRows';
 import type { Deal } from '../../domain/deal/types';
 import { useTranslations } from '../../hooks/useTranslations';
-import { Button, Card, Icon, SectionHeader, Text } from '../ui';
+import { DetailCard } from '../detail/DetailCard';
+import { Icon, Text } from '../ui';
 
 export function CostsCard({ deal }: { deal: Deal }) {
   const t = useTranslations();
   const hasCosts = deal.purchaseCost !== null || deal.repairsAndFees !== null;
-  const editCosts = () => router.navigate(`/deals/${deal.id}/costs`);
   return (
-    <Card>
-      <SectionHeader title={t.report.costsTitle}>
-        <Button
-          label={t.common.edit}
-          accessibilityLabel={t.detail.editSection(t.report.costsTitle)}
-          variant="text"
-          isCompact
-          onPress={editCosts}
-        />
-      </SectionHeader>
+    <DetailCard
+      title={t.report.costsTitle}
+      onEdit={() => router.navigate(`/deals/${deal.id}/costs`)}
+    >
       {hasCosts ? (
         <CostRows costs={deal} salePrice={deal.salePrice} />
       ) : (
@@ -34,7 +28,7 @@ export function CostsCard({ deal }: { deal: Deal }) {
           {t.report.costsPrivate}
         </Text>
       </View>
-    </Card>
+    </DetailCard>
   );
 }
 

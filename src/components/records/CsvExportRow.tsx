@@ -5,14 +5,14 @@ import { ListRow } from '../ui';
 
 export function CsvExportRow() {
   const t = useTranslations();
-  const { exportCsv, task } = useCsvExport();
+  const { exportAction, task } = useCsvExport();
   return (
     <>
       <ListRow
         icon="grid-outline"
         title={t.report.exportCsv}
-        isLoading={exportCsv.isRunning}
-        onPress={exportCsv.start}
+        isLoading={exportAction.isRunning}
+        onPress={exportAction.start}
       />
       <ProgressDialog title={t.report.exportingCsv} task={task} />
     </>

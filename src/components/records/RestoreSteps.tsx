@@ -11,14 +11,14 @@ import { Button } from '../ui';
 /** The current step of a restore. Renders nothing before the first. */
 export function RestoreSteps({ restore }: { restore: Restore }) {
   const t = useTranslations();
-  const { step, chooseFile, restoreFile, clearStep } = restore;
+  const { step, pickAction, restoreAction, clearStep } = restore;
   if (!step) return null;
   if (step.kind === 'refused') {
     return (
       <BackupRefusal
         problem={step.problem}
         retryLabel={step.problem === 'diskFull' ? t.common.retry : t.backup.chooseAnotherFile}
-        retry={chooseFile}
+        retryAction={pickAction}
         onClose={clearStep}
       />
     );
@@ -65,8 +65,8 @@ export function RestoreSteps({ restore }: { restore: Restore }) {
       footer={
         <Button
           label={t.backup.confirmRestore}
-          isLoading={restoreFile.isRunning}
-          onPress={() => restoreFile.start(step.uri)}
+          isLoading={restoreAction.isRunning}
+          onPress={() => restoreAction.start(step.uri)}
         />
       }
     >

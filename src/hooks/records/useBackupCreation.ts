@@ -25,7 +25,7 @@ export function useBackupCreation() {
   const task = useLongTask(t.backup.createCanceled);
   const [step, setStep] = useState<CreationStep | null>(null);
 
-  const createFile = useAction(async () => {
+  const createAction = useAction(async () => {
     try {
       const file = await task.runTask((monitor) => createBackup(dependencies, monitor));
       setStep(file && { kind: 'ready', file });
@@ -36,10 +36,10 @@ export function useBackupCreation() {
     }
   }, t.backup.createFailed);
 
-  const shareFile = useAction(async (file: BackupFile) => {
+  const shareAction = useAction(async (file: BackupFile) => {
     await shareBackup(dependencies, file);
     setStep({ kind: 'shared', file });
   }, t.backup.shareFailed);
 
-  return { step, task, createFile, shareFile, clearStep: () => setStep(null) };
+  return { step, task, createAction, shareAction, clearStep: () => setStep(null) };
 }

@@ -11,11 +11,11 @@ export function useCsvExport() {
   const showToast = useToast();
   const task = useLongTask(t.report.exportCanceled);
 
-  const exportCsv = useAction(async () => {
+  const exportAction = useAction(async () => {
     const result = await task.runTask((monitor) => exportDealsCsv(dependencies, monitor));
     if (result?.kind === 'noDeals') showToast(t.report.nothingToExport);
     if (result?.kind === 'exported') await dependencies.shareSheet.shareFile(result.uri, 'csv');
   }, t.report.exportFailed);
 
-  return { exportCsv, task };
+  return { exportAction, task };
 }

@@ -44,7 +44,7 @@ export function useRestore() {
     }
   }
 
-  const chooseFile = useAction(
+  const pickAction = useAction(
     () =>
       advanceStep(async (monitor) => {
         const pickedBackup = await pickBackup(dependencies, monitor);
@@ -53,7 +53,7 @@ export function useRestore() {
     t.backup.openFailed,
   );
 
-  const restoreFile = useAction(
+  const restoreAction = useAction(
     (uri: string) =>
       advanceStep(async (monitor) => ({
         kind: 'restored',
@@ -62,5 +62,5 @@ export function useRestore() {
     t.backup.restoreFailed,
   );
 
-  return { step, task, chooseFile, restoreFile, clearStep: () => setStep(null) };
+  return { step, task, pickAction, restoreAction, clearStep: () => setStep(null) };
 }

@@ -16,7 +16,7 @@ export function useTaxReport() {
   const query = useQuery({ queryKey: ['taxReports'], queryFn: () => loadTaxReports(dependencies) });
   const reports = query.data ?? [];
 
-  const exportYear = useAction(async (year: number) => {
+  const exportAction = useAction(async (year: number) => {
     const uri = await task.runTask((monitor) => exportYearRecords(dependencies, year, monitor));
     if (uri !== null) await dependencies.shareSheet.shareFile(uri, 'zip');
   }, t.report.exportFailed);
@@ -27,7 +27,7 @@ export function useTaxReport() {
     /** Undefined while loading, and when no deal is completed. */
     report: reports.find(({ year }) => year === selectedYear) ?? reports[0],
     selectYear,
-    exportYear,
+    exportAction,
     task,
   };
 }

@@ -46,10 +46,11 @@ export const report = {
   costsTitle: 'Costs and profit',
   costsPrivate: 'Only you see this. It is never on the bill of sale.',
   costsEmpty: 'Add what you paid to see your profit here and in the tax report.',
-  addCosts: 'Add costs',
   salePrice: 'Sale price',
-  purchaseCostHint: 'What you paid for the vehicle. Enter 0 if it was free.',
-  repairsAndFeesHint: 'The total of parts, labor, towing, and auction and title fees.',
+  costHints: {
+    purchaseCost: 'What you paid for the vehicle. Enter 0 if it was free.',
+    repairsAndFees: 'The total of parts, labor, towing, and auction and title fees.',
+  },
   profitNeedsCost: 'Needs a purchase cost',
   profitNeedsPrice: 'Needs a sale price',
 };

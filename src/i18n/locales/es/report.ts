@@ -47,10 +47,11 @@ export const report: typeof englishReport = {
   costsTitle: 'Costos y ganancia',
   costsPrivate: 'Solo usted ve esto. Nunca aparece en la carta de venta.',
   costsEmpty: 'Agregue lo que pagó para ver su ganancia aquí y en el informe fiscal.',
-  addCosts: 'Agregar costos',
   salePrice: 'Precio de venta',
-  purchaseCostHint: 'Lo que pagó por el vehículo. Escriba 0 si fue gratis.',
-  repairsAndFeesHint: 'El total de piezas, mano de obra, grúa y cargos de subasta y de título.',
+  costHints: {
+    purchaseCost: 'Lo que pagó por el vehículo. Escriba 0 si fue gratis.',
+    repairsAndFees: 'El total de piezas, mano de obra, grúa y cargos de subasta y de título.',
+  },
   profitNeedsCost: 'Falta el costo de compra',
   profitNeedsPrice: 'Falta el precio de venta',
 };

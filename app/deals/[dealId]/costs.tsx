@@ -1,0 +1,1 @@
+export { DealCostsScreen as default } from '../../../src/screens/DealCostsScreen';
