@@ -54,9 +54,6 @@ export function CropControls({ onZoom, onMove, onResize }: CropControlsProps) {
       </View>
       {isExpanded && (
         <>
-          <Text variant="label" color="onSurfaceVariant">
-            {t.photo.moveHeading}
-          </Text>
           <View style={styles.row}>
             {MOVE_ACTIONS.map(({ name, icon, change }) => (
               <Touchable
@@ -69,9 +66,6 @@ export function CropControls({ onZoom, onMove, onResize }: CropControlsProps) {
               </Touchable>
             ))}
           </View>
-          <Text variant="label" color="onSurfaceVariant">
-            {t.photo.resizeHeading}
-          </Text>
           <View style={styles.row}>
             {RESIZE_ACTIONS.map(({ name, change }) => (
               <Touchable

@@ -82,9 +82,12 @@ function getScaleToFitCrop(cropRect: CropRect, layout: ViewportLayout): number {
 /** Shows the full width of the photo, so that a signature on either side of it is visible. */
 export function createCropView(cropRect: CropRect, layout: ViewportLayout): CropView {
   const fullWidthScale = layout.viewportSize.width / layout.imageSize.width;
-  const scale = Math.min(fullWidthScale, getScaleToFitCrop(cropRect, layout));
+  const maxScale = getScaleToFitCrop(cropRect, layout);
+  if (maxScale < fullWidthScale) return centerCrop(cropRect, maxScale, layout);
+
   const imagePoint = { x: layout.imageSize.width / 2, y: getCropCenter(cropRect).y };
-  return revealCrop({ cropRect, transform: centerPhoto(imagePoint, scale, layout) }, layout);
+  const transform = centerPhoto(imagePoint, fullWidthScale, { ...layout, padding: 0 });
+  return revealCrop({ cropRect, transform }, layout);
 }
 
 /** Centers the box on the pixel under `viewportPoint` and zooms in on it. */

@@ -7,8 +7,6 @@ export const photo = {
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
   adjust: 'Adjust',
-  moveHeading: 'Move the box',
   move: { left: 'Move left', up: 'Move up', down: 'Move down', right: 'Move right' },
-  resizeHeading: 'Resize the box',
   resize: { narrower: 'Narrower', wider: 'Wider', shorter: 'Shorter', taller: 'Taller' },
 };

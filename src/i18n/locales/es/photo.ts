@@ -9,13 +9,11 @@ export const photo: typeof englishPhoto = {
   zoomIn: 'Acercar',
   zoomOut: 'Alejar',
   adjust: 'Ajustar',
-  moveHeading: 'Mover el recuadro',
   move: {
     left: 'Mover a la izquierda',
     up: 'Mover hacia arriba',
     down: 'Mover hacia abajo',
     right: 'Mover a la derecha',
   },
-  resizeHeading: 'Tamaño del recuadro',
   resize: { narrower: 'Más angosto', wider: 'Más ancho', shorter: 'Más bajo', taller: 'Más alto' },
 };
