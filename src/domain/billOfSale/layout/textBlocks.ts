@@ -81,7 +81,7 @@ export function createCheckbox(label: string, isChecked: boolean): Block {
       const css =
         `width:${CHECKBOX_SIZE_PX}px;height:${CHECKBOX_SIZE_PX}px;` +
         `margin:${topPx}px ${CHECKBOX_GAP_PX}px 0 0;` +
-        `font-size:${markSizePx}px;line-height:${markSizePx}px`;
+        `font-size:${markSizePx}px;line-height:${markSizePx + 1}px`;
       return {
         html: `<div class="row">
           <div class="checkbox" style="${css}">${isChecked ? 'X' : ''}</div>

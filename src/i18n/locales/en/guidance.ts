@@ -1,13 +1,13 @@
 export const guidance = {
   cautionsTitle: 'Before you sign',
   nextStepsTitle: 'Next steps',
-  confirmWithDmv: 'Rules change and can vary by county. Confirm with your DMV.',
+  confirmWithDmv: 'Rules change. Confirm with your DMV.',
   officialSource: (name: string) => `Official source: ${name}`,
   unofficialSource: (name: string) => `Unofficial source: ${name}`,
   openSourceFailed: "Couldn't open the link",
   notaryPage: {
     label: 'Add a notary page',
-    description: 'An extra page to sign in ink in front of a notary.',
+    description: 'To sign in ink in front of a notary.',
     suggested: 'Suggested',
   },
   titleNotarization: {

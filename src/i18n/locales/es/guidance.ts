@@ -3,13 +3,13 @@ import type { guidance as englishGuidance } from '../en/guidance';
 export const guidance: typeof englishGuidance = {
   cautionsTitle: 'Antes de firmar',
   nextStepsTitle: 'Próximos pasos',
-  confirmWithDmv: 'Las reglas cambian y pueden variar según el condado. Confirme con su DMV.',
+  confirmWithDmv: 'Las reglas cambian. Confirme con su DMV.',
   officialSource: (name) => `Fuente oficial: ${name}`,
   unofficialSource: (name) => `Fuente no oficial: ${name}`,
   openSourceFailed: 'No se pudo abrir el enlace',
   notaryPage: {
     label: 'Agregar página notarial',
-    description: 'Una página adicional para firmar con tinta ante un notario.',
+    description: 'Para firmar con tinta ante un notario.',
     suggested: 'Sugerida',
   },
   titleNotarization: {
