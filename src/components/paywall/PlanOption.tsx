@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Product } from '../../domain/billing/plans';
 import { joinNonEmpty } from '../../domain/text';
@@ -8,6 +8,8 @@ import { radius, spacing } from '../../theme/spacing';
 import { Icon, Tag, Text, Touchable } from '../ui';
 
 export const PLAN_OPTION_MIN_HEIGHT = 58;
+/** In a narrower window, both plans put the price below the name. */
+const SINGLE_LINE_MIN_WINDOW_WIDTH = 360;
 
 interface PlanOptionProps {
   product: Product;
@@ -26,6 +28,8 @@ export function PlanOption({
 }: PlanOptionProps) {
   const colors = useColors();
   const t = useTranslations();
+  const { width, fontScale } = useWindowDimensions();
+  const isSingleLine = width / fontScale >= SINGLE_LINE_MIN_WINDOW_WIDTH;
   const plan = t.paywall.plans[product.planId];
   const price = plan.price(product.priceText);
   const savings = savingsPercent > 0 ? t.paywall.savings(savingsPercent) : undefined;
@@ -49,7 +53,7 @@ export function PlanOption({
         size={22}
         color={isSelected ? 'onPrimaryContainer' : 'hint'}
       />
-      <View style={styles.content}>
+      <View style={[styles.content, isSingleLine && styles.singleLine]}>
         <View style={styles.name}>
           <Text variant="bodyStrong">{plan.name}</Text>
           {savings !== undefined && <Tag tone="success" label={savings} />}
@@ -74,14 +78,13 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
   },
   disabled: { opacity: 0.45 },
-  content: {
-    flex: 1,
+  content: { flex: 1, rowGap: 2 },
+  singleLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.sm,
-    rowGap: 2,
   },
   name: {
     flexShrink: 1,

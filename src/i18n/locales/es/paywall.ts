@@ -4,11 +4,11 @@ export const paywall: typeof englishPaywall = {
   title: 'Signover Pro',
   freePdfsLeft: (count, limit) =>
     `${count === 1 ? 'Queda' : 'Quedan'} ${count} de ${limit} PDF gratis`,
-  dealSaved: 'Tu venta queda guardada aunque cierres esto.',
+  dealSaved: 'Su venta queda guardada aunque cierre esto.',
   benefits: {
-    unlimited: 'Contratos de compraventa ilimitados',
+    unlimited: 'Cartas de venta ilimitadas',
     offline: 'Sigue funcionando sin señal',
-    sharing: 'Comparte gratis tus PDF, con o sin Pro',
+    sharing: 'Comparta gratis sus PDF anteriores, con o sin Pro',
   },
   plansLabel: 'Planes',
   plans: {
@@ -30,37 +30,37 @@ export const paywall: typeof englishPaywall = {
   retry: 'Reintentar',
   restore: 'Restaurar compras',
   restored: 'Se restauró Signover Pro',
-  renewalTerms: 'Se renueva automáticamente hasta que canceles en tu cuenta de la tienda.',
+  renewalTerms: 'Se renueva automáticamente hasta que cancele en su cuenta de la tienda.',
   terms: 'Términos',
   privacy: 'Privacidad',
-  proActive: 'Tu suscripción está activa',
+  proActive: 'Su suscripción está activa',
   manageHint:
-    'Cambia o cancela tu plan en tu cuenta de la tienda. Tus ventas y tus PDF siguen en este teléfono.',
+    'Cambie o cancele su plan en su cuenta de la tienda. Sus ventas y sus PDF siguen en este teléfono.',
   manage: 'Administrar suscripción',
-  manageFailed: 'No se pudo abrir tu cuenta. Ábrela desde la app de la tienda.',
+  manageFailed: 'No se pudo abrir su cuenta. Ábrala desde la app de la tienda.',
   done: 'Listo',
   notices: {
     unreachable: {
       title: 'No se pudo conectar con la tienda',
       message:
-        'Para suscribirte o restaurar necesitas señal. Revisa tu conexión y vuelve a intentarlo.',
+        'Para suscribirse o restaurar necesita señal. Revise su conexión y vuelva a intentarlo.',
     },
     timeout: {
       title: 'La tienda está tardando demasiado',
-      message: 'Si llega a completarse, Pro se activa solo. Si no, vuelve a intentarlo.',
+      message: 'Si llega a completarse, Pro se activa solo. Si no, vuelva a intentarlo.',
     },
     purchaseRefused: {
       title: 'No se completó la compra',
-      message: 'Revisa el método de pago de tu cuenta de la tienda y vuelve a intentarlo.',
+      message: 'Revise el método de pago de su cuenta de la tienda y vuelva a intentarlo.',
     },
     purchaseCanceled: { title: 'Compra cancelada', message: 'No se hizo ningún cobro.' },
     pending: {
       title: 'Esperando la aprobación',
-      message: 'Pro se activa solo cuando se apruebe el pago. Puedes cerrar esta pantalla.',
+      message: 'Pro se activa solo cuando se apruebe el pago. Puede cerrar esta pantalla.',
     },
     expired: {
       title: 'Esa suscripción venció',
-      message: 'Suscríbete de nuevo para recuperar Pro.',
+      message: 'Suscríbase de nuevo para recuperar Pro.',
     },
     nothingToRestore: {
       title: 'No hay nada que restaurar',
@@ -68,17 +68,17 @@ export const paywall: typeof englishPaywall = {
     },
     restoreRefused: {
       title: 'No se pudieron restaurar las compras',
-      message: 'Revisa que hayas iniciado sesión en la tienda y vuelve a intentarlo.',
+      message: 'Compruebe que haya iniciado sesión en la tienda y vuelva a intentarlo.',
     },
     failed: {
       title: 'No se pudo activar Pro',
-      message: 'Si ya pagaste, toca Restaurar compras. No se cobra dos veces.',
+      message: 'Si ya pagó, toque Restaurar compras. No se cobra dos veces.',
     },
   },
   freeLimit: {
     title: 'No quedan PDF gratis',
     message:
-      'Puedes llenar y firmar esta venta, pero su PDF requiere Pro. Suscríbete mientras tengas señal.',
+      'Puede llenar y firmar esta venta, pero su PDF requiere Pro. Suscríbase mientras tenga señal.',
     action: 'Ver planes Pro',
   },
 };
