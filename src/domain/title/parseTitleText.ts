@@ -63,7 +63,7 @@ export function analyzeTitleText(textBlocks: string[]): TitleAnalysis {
 
   // Names and addresses go first: they contain makes, colors and years that are not the vehicle's.
   const parties = groupParties(listPartyItems(tokens));
-  const seller = extractSeller(parties);
+  const seller = extractSeller(parties, tokens);
   const partyTokens = parties.flatMap(({ items }) => items.flatMap((item) => item.tokens));
   const vehiclePage = excludeMatches(createTitlePage(tokens, partyTokens), [standardVin]);
   const { year, make, model, body, color } = extractDescription(vehiclePage, standardVin);

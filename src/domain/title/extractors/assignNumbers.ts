@@ -2,11 +2,10 @@ import { MIN_PRE_STANDARD_VIN_LENGTH, VIN_LENGTH } from '../../vin/vinFormat';
 import { keepLongestMatches, matchTerms, type Term } from '../text/terms';
 import { LABEL_DISTANCE, measureDistance, type TitlePage } from '../text/titlePage';
 import type { Token } from '../text/tokenizeLines';
-import type { PhraseType } from '../vocabulary/phrases';
 
 export interface NumberAssignment {
   /** In order of increasing cost. */
-  assigned: { labelType: PhraseType; term: Term }[];
+  assigned: { labelType: Token['type']; term: Term }[];
   unassigned: Term[];
 }
 
@@ -15,13 +14,15 @@ const READING_PATTERN = /^(\d{1,3}(?:[,.]\d{3})|\d[,.]\d{3}[,.]\d{3}|\d{1,7})(?:
 const SPACED_IDENTIFIER_PATTERN =
   /^(?:(?:[A-Z]{2} )?\d{2,3} ?\d{3,4} ?\d{3,4}|\d{8,} [A-Z]{1,2}|[A-Z]{1,2} \d{6,})$/;
 const MISMATCH = Infinity;
+/** One digit is usually a count, four a weight and seven an identifier. */
+const READING_COSTS_BY_DIGIT_COUNT = [MISMATCH, 3.5, 1, 0, 0.25, -0.25, -0.25, 2];
 
 export function parseReading({ text }: Term): number | undefined {
   const digits = READING_PATTERN.exec(text)?.[1];
   return digits === undefined ? undefined : Number(digits.replace(/\D/g, ''));
 }
 
-export function isIdentifier({ text, key }: Term): boolean {
+function isIdentifier({ text, key }: Term): boolean {
   return (
     key.length >= 6 &&
     /\d.*\d.*\d.*\d/.test(key) &&
@@ -31,8 +32,7 @@ export function isIdentifier({ text, key }: Term): boolean {
 
 function rateReading(term: Term): number {
   if (parseReading(term) === undefined || /^0\d$/.test(term.key)) return MISMATCH;
-  const penaltiesByLength = [MISMATCH, 3.5, 1, 0, 0.25, -0.25, -0.25, 2];
-  return penaltiesByLength[term.key.replace(/\D/g, '').length] ?? MISMATCH;
+  return READING_COSTS_BY_DIGIT_COUNT[term.key.replace(/\D/g, '').length] ?? MISMATCH;
 }
 
 function rateWeight(term: Term): number {
@@ -43,7 +43,7 @@ function rateWeight(term: Term): number {
 
 function rateAmount({ text, key }: Term): number {
   if (/\$|\.\d\d$/.test(text)) return -2;
-  return /^\d{2,6}$/.test(key) ? 0.75 : MISMATCH;
+  return /^0?\d{2,5}$/.test(key) ? 0.75 : MISMATCH;
 }
 
 function rateIdentifier(term: Term): number {
@@ -53,14 +53,14 @@ function rateIdentifier(term: Term): number {
 }
 
 function rateVin({ key, text }: Term): number {
-  if (key.length < MIN_PRE_STANDARD_VIN_LENGTH || /[$/,]/.test(text) || !/\d.*\d.*\d/.test(key))
-    return MISMATCH;
+  if (key.length < MIN_PRE_STANDARD_VIN_LENGTH) return MISMATCH;
+  if (/[$/,]/.test(text) || !/\d.*\d.*\d/.test(key)) return MISMATCH;
   if (key.length < 9) return 2.5;
   return /[A-Z].*\d/.test(key) ? -0.5 : 1.5;
 }
 
-/** For each label, the cost that a number's shape adds to its distance. */
-const SHAPE_RATERS: Partial<Record<PhraseType, (term: Term) => number>> = {
+/** For each label, the cost that a number's shape adds, on the scale of `LABEL_DISTANCE`. */
+const SHAPE_RATERS: Partial<Record<Token['type'], (term: Term) => number>> = {
   vin: rateVin,
   odometer: rateReading,
   odometerStatus: (term) => rateReading(term) + 2.5,
@@ -87,7 +87,7 @@ function listNumbers(page: TitlePage): Term[] {
  * Pairs numbers with labels, cheapest pair first, so that a weight or a prior title number goes to
  * its own label. Labels of `resolvedTypes` already have a value and take none.
  */
-export function assignNumbers(page: TitlePage, resolvedTypes: PhraseType[]): NumberAssignment {
+export function assignNumbers(page: TitlePage, resolvedTypes: Token['type'][]): NumberAssignment {
   const numbers = listNumbers(page);
   const pairs = page.phrases
     .flatMap((label) => {

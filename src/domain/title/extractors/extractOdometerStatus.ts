@@ -29,13 +29,24 @@ function countCellsBetween(first: Token, second: Token): number {
   return Math.abs(first.cellIndex - second.cellIndex);
 }
 
+/** True for `A - ACTUAL` at the status label, when no other coded status makes it a legend. */
+function isCodedValue(page: TitlePage, phrase: Token): boolean {
+  const isCoded = (other: Token) => /^\w ?[-=]/.test(other.text) && getStatus(other) !== undefined;
+  return (
+    isCoded(phrase) &&
+    page.phrases.filter(isCoded).length === 1 &&
+    measureLabelDistance(page, 'odometerStatus', phrase) <= LABEL_DISTANCE.sameColumn
+  );
+}
+
 /** True for a legend entry, a checkbox option, a sentence's end or part of the assignment form. */
 function isBoilerplate(page: TitlePage, phrase: Token): boolean {
   const followsAssignmentHeading = page.phrases.some(
     ({ type, cellIndex }) => type === 'assignmentHeading' && cellIndex < phrase.cellIndex,
   );
   const isSentencePart = /^[a-z]{2}|\b[a-z]+\.$/.test(phrase.text);
-  return followsAssignmentHeading || isSentencePart || findMarker(phrase) !== undefined;
+  const isMarkedOption = findMarker(phrase) !== undefined && !isCodedValue(page, phrase);
+  return followsAssignmentHeading || isSentencePart || isMarkedOption;
 }
 
 /** True when `phrase` is one of a list of different statuses, whose checkboxes OCR dropped. */
@@ -65,15 +76,12 @@ function findPrintedStatus(page: TitlePage, reading: Token | undefined): Token |
   const values = statuses
     .filter((phrase) => !isBoilerplate(page, phrase))
     .filter((phrase, _, phrases) => !isListedOption(phrase, phrases));
-  if (!reading)
-    return (
-      values.find(({ type }) => type === 'exempt') ??
-      values.find(
-        (phrase) =>
-          !/[a-z]/.test(phrase.text) ||
-          measureLabelDistance(page, 'odometerStatus', phrase) <= LABEL_DISTANCE.sameRow,
-      )
-    );
+  if (!reading) {
+    const isUppercaseOrLabeled = (phrase: Token) =>
+      !/[a-z]/.test(phrase.text) ||
+      measureLabelDistance(page, 'odometerStatus', phrase) <= LABEL_DISTANCE.sameRow;
+    return values.find(({ type }) => type === 'exempt') ?? values.find(isUppercaseOrLabeled);
+  }
 
   const anchors = [reading, ...page.phrases.filter(({ type }) => type === 'odometerStatus')];
   return findLowestCost(
@@ -83,7 +91,7 @@ function findPrintedStatus(page: TitlePage, reading: Token | undefined): Token |
   );
 }
 
-/** Resolves a code after the reading or at the status label, by the title's legend if it has one. */
+/** Resolves a code after the reading or at the status label, preferably by the title's legend. */
 function findCodedStatus(page: TitlePage, reading: Token): OdometerStatus | undefined {
   const labeledCode = page.tokens.find(
     (token) =>

@@ -1,5 +1,5 @@
 import type { NumberAssignment } from './assignNumbers';
-import { FIRST_STANDARD_VIN_YEAR } from '../../vin/vinFormat';
+import { FIRST_STANDARD_VIN_YEAR, VIN_LENGTH } from '../../vin/vinFormat';
 import type { FieldMatch } from '../text/terms';
 
 /** Without a year, a longer value is taken for a standard VIN that lost characters. */
@@ -11,7 +11,7 @@ export function extractPreStandardVin(
   year: number | undefined,
 ): FieldMatch<string> | undefined {
   const term = assigned.find(({ labelType }) => labelType === 'vin')?.term;
-  if (!term) return undefined;
+  if (!term || term.key.length > VIN_LENGTH) return undefined;
   const isPreStandard =
     year === undefined
       ? term.key.length <= MAX_LENGTH_WITHOUT_YEAR

@@ -1,5 +1,6 @@
 import { hasConnector, splitCoOwners } from '../parties/partyNames';
 import { hasAddress, hasItem, isLender, listItems, type TitleParty } from '../parties/titleParty';
+import { isLabel, type Token } from '../text/tokenizeLines';
 import type { TitleFields } from '../titleFields';
 
 const MAX_LINES_FROM_OWNER_LABEL = 3;
@@ -12,7 +13,7 @@ function countLinesBetween(first: TitleParty, second: TitleParty): number {
   );
 }
 
-function findOwner(parties: TitleParty[]): TitleParty | undefined {
+function findOwner(parties: TitleParty[], firstLabelLineIndex: number): TitleParty | undefined {
   const possibleOwners = parties.filter(
     (party) => hasItem(party, 'name') && hasAddress(party) && !isLender(party),
   );
@@ -20,8 +21,12 @@ function findOwner(parties: TitleParty[]): TitleParty | undefined {
   if (completeOwner) return completeOwner;
 
   // The owner's label can be absent, illegible or read after the address. An unlabeled mail-to
-  // address is printed above the owner's, for a window envelope.
-  const unlabeledParty = possibleOwners.filter(({ role }) => role === 'unlabeled').at(-1);
+  // address is printed above the certificate's labels, for a window envelope.
+  const unlabeledParties = possibleOwners.filter(({ role }) => role === 'unlabeled');
+  const unlabeledParty =
+    unlabeledParties.find(({ items }) =>
+      items.some(({ lineIndex }) => lineIndex > firstLabelLineIndex),
+    ) ?? unlabeledParties.at(-1);
   const partialOwner = parties.find(({ role, items }) => role === 'owner' && items.length > 1);
   if (!partialOwner || !unlabeledParty) return partialOwner ?? unlabeledParty;
   const isAtOwnerLabel =
@@ -42,8 +47,8 @@ function listNameLines(owner: TitleParty): string[] {
 }
 
 /** Returns the owner's names, as printed, and address. Unmatched fields are undefined. */
-export function extractSeller(parties: TitleParty[]): TitleFields {
-  const owner = findOwner(parties);
+export function extractSeller(parties: TitleParty[], tokens: Token[]): TitleFields {
+  const owner = findOwner(parties, tokens.find(isLabel)?.lineIndex ?? Infinity);
   if (!owner) return {};
 
   const [sellerName, coSellerName] = new Set(listNameLines(owner).flatMap(splitCoOwners));

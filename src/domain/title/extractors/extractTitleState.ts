@@ -12,11 +12,12 @@ interface StateMention {
 
 const STATES_BY_KEY = new Map(STATE_CODES.map((code) => [toLookupKey(STATE_NAMES[code]), code]));
 const STATE_NAME_PATTERN = new RegExp([...STATES_BY_KEY.keys()].join('|'), 'g');
-const ISSUER_PREFIX_PATTERN = /(?:STATE|COMMONWEALTH)OF$/;
-const ISSUER_WORD_PATTERN =
-  /^(?:STATE)?(?:CERTIFICATE|TITLE$|DEPARTMENT|DEPT|DIVISION|MOTORVEHICLE|VEHICLE|BUREAU|REGISTRY|TAXCOMM|TRANSPORTATION|DMV|MVA|BMV)/;
+const ISSUER_PREFIX_PATTERN = /(?:ATEOF|WEALTHOF|OFTITLE|VEHICLES)$/;
+const AGENCY = 'DEPARTMENT|DEPT|DIVISION|BUREAU|REGISTRY|TAXCOMM|TRANSPORTATION|DMV|MVA|BMV';
+const ISSUER_WORD_PATTERN = new RegExp(`^(?:STATE)?(?:CERT|TITLE$|(?:MOTOR)?VEHICLE|${AGENCY})`);
 const RANKS = { issuer: 0, misreadIssuer: 1, heading: 2, sellerState: 3 };
-const MAX_HEADING_LINE_OFFSET = 4;
+const MAX_HEADING_LINE_OFFSET = 6;
+const MAX_NOISE_LENGTH = 3;
 
 function listMentions(
   lineKey: string,
@@ -30,7 +31,9 @@ function listMentions(
     if (ISSUER_PREFIX_PATTERN.test(before) || ISSUER_WORD_PATTERN.test(after)) {
       return [{ state, rank: RANKS.issuer }];
     }
-    if (isHeading && !/\d{3}|COUNTY|CNTY/.test(lineKey)) return [{ state, rank: RANKS.heading }];
+    if (isHeading && before.length + after.length <= MAX_NOISE_LENGTH) {
+      return [{ state, rank: RANKS.heading }];
+    }
     return state === sellerState ? [{ state, rank: RANKS.sellerState }] : [];
   });
 }

@@ -8,6 +8,8 @@ import { toLookupKey } from '../vocabulary/wordList';
 /** Lines of other columns, such as a legend, can come between two lines of a party. */
 const MAX_LINE_GAP = 16;
 const MAX_NAME_LINE_GAP = 5;
+const MAX_OPEN_PARTY_COUNT = 8;
+const MAX_NAME_COUNT = 6;
 
 /** The costs of adding an item to a party. Each outweighs those of a lower magnitude. */
 const COSTS = {
@@ -40,17 +42,20 @@ function endsWithState(text: string): boolean {
 }
 
 function canAddName(party: TitleParty, item: PartyItem): boolean {
-  const previousName = listItems(party, 'name').at(-1);
-  if (hasItem(party, 'street')) return false;
+  const names = listItems(party, 'name');
+  const previousName = names.at(-1);
+  if (hasItem(party, 'street') || names.length === MAX_NAME_COUNT) return false;
   if (!previousName) return true;
   if (isLenderName(item.text) !== isLender(party)) return false;
-  if (party.role === 'otherParty' && endsWithState(previousName.text)) return false;
+  if (party.role === 'previousOwner' && endsWithState(previousName.text)) return false;
   return party.role !== 'unlabeled' || areCoOwners(previousName, item);
 }
 
-function canAddItem(party: TitleParty, item: PartyItem): boolean {
+function canAddItem(party: TitleParty, item: PartyItem, sectionIndex: number): boolean {
   const isComplete = hasItem(party, 'locality') || hasItem(party, 'none');
-  const isUnconfirmed = party.role === 'unlabeled' && !hasItem(party, 'street');
+  // A name without a label or a street, above a later label, is usually other text.
+  const isUnconfirmed =
+    party.role === 'unlabeled' && party.sectionIndex < sectionIndex && !hasItem(party, 'street');
   const maxLineGap = isUnconfirmed ? MAX_NAME_LINE_GAP : MAX_LINE_GAP;
   if (isComplete || measureLineGap(party, item) > maxLineGap) return false;
   switch (item.type) {
@@ -75,8 +80,9 @@ function isUnlikelyName(
 ): boolean {
   const names = listItems(party, 'name');
   if (isLenderName(item.text)) return party.role === 'owner';
-  if (names.length > 0)
+  if (names.length > 0) {
     return names.some((name) => isBusinessName(name.text) || isSameText(name, item));
+  }
   if (party.role !== 'lienholder') return false;
   // Without a lien, some titles repeat the owner in the legal owner's column.
   return nextItem?.type !== 'name' || !(isSameText(item, nextItem) || isBusinessName(item.text));
@@ -92,6 +98,9 @@ function continuesParty(
   item: PartyItem,
   nextItem: PartyItem | undefined,
 ): boolean {
+  // `Mailing Address:` without a name continues the owner's lines.
+  if (party.role === 'otherParty' && item.type !== 'name' && !hasItem(party, 'name')) return false;
+
   const lastItem = party.items.at(-1);
   const lineGap = measureLineGap(party, item);
   if (lineGap === 0) return item.type === 'unit' || getPartyLabelType(lastItem) !== undefined;
@@ -141,7 +150,11 @@ export function chooseParty(
 ): TitleParty | undefined {
   const sectionIndex = parties.at(-1)?.sectionIndex ?? 0;
   return findLowestCost(
-    parties.filter((party) => canAddItem(party, item) && !awaitsLender(party, item, nextItem)),
+    parties
+      .slice(-MAX_OPEN_PARTY_COUNT)
+      .filter(
+        (party) => canAddItem(party, item, sectionIndex) && !awaitsLender(party, item, nextItem),
+      ),
     (party) => computeCost(party, item, nextItem, sectionIndex),
   );
 }

@@ -3,7 +3,7 @@ import { distance } from 'fastest-levenshtein';
 import { isStateCode, STATE_CODES, STATE_NAMES, type StateCode } from '../../usStates';
 import { findStateByZip, isZipInState } from '../vocabulary/zipPrefixes';
 
-export interface StateAndZip {
+interface StateAndZip {
   state: StateCode;
   /** Undefined when the ZIP code is illegible or belongs to another state. */
   zip: string | undefined;
@@ -12,9 +12,13 @@ export interface StateAndZip {
 }
 
 const STATES_BY_NAME = new Map(STATE_CODES.map((code) => [STATE_NAMES[code].toUpperCase(), code]));
+const STATE_NAME = `\\b(?:${[...STATES_BY_NAME.keys()].join('|')})`;
+const STATE_CODE = '[A-Z]{2}|\\b(?:[A-Z]\\d|\\d[A-Z])\\b';
+const BASE_ZIP = '(?:\\d|\\b[A-Z])[\\dA-Z?%]{4}';
+/** Captures a ZIP+4 after a hyphen, nothing or a space, or else one spurious digit. */
+const ZIP_ENDING = ' ?- ?([\\dA-Z?]{1,5})|(\\d{4})| (\\d{4})$|([\\d?])';
 const STATE_AND_ZIP_PATTERN = new RegExp(
-  `(\\b(?:${[...STATES_BY_NAME.keys()].join('|')})|[A-Z]{2}|\\b(?:[A-Z]\\d|\\d[A-Z])\\b)[., ]*` +
-    `((?:\\d|\\b[A-Z])[\\dA-Z?%]{4})(?: ?- ?([\\dA-Z?]{1,5})|(\\d{4})| (\\d{4})$|([\\d?]))?(?![\\w?])`,
+  `(${STATE_NAME}|${STATE_CODE})[., ]*(${BASE_ZIP})(?:${ZIP_ENDING})?(?![\\w?])`,
   'gi',
 );
 const DIGITS_BY_MISREAD: Partial<Record<string, string>> = {
@@ -51,7 +55,7 @@ function parseMatch(match: RegExpExecArray): Pick<StateAndZip, 'state' | 'zip'> 
   return zipState && distance(zipState, stateText) === 1 ? { state: zipState, zip } : undefined;
 }
 
-/** Finds the first state and ZIP code in `text`. Each corrects or rejects a misread of the other. */
+/** Finds the first state and ZIP code in `text`. Each is checked against the other. */
 export function findStateAndZip(text: string): StateAndZip | undefined {
   if (!/\d/.test(text)) return undefined;
   const pattern = new RegExp(STATE_AND_ZIP_PATTERN);

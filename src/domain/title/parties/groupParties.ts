@@ -27,9 +27,11 @@ function createLabeledParties(section: PartyItem[], sectionIndex: number): Title
     const isRepeated = role !== 'lienholder' && section[index + 1]?.type === role;
     return role && !isRepeated ? [{ role, items: [item], sectionIndex }] : [];
   });
-  // The owner's cell is never blank, so the labels beside a single party's lines are.
-  const owners = parties.filter(({ role }) => role === 'owner');
-  return owners.length > 0 && hasSingleParty(section) ? owners : parties;
+  if (!hasSingleParty(section)) return parties;
+
+  // The owner's cell is never blank, but its lines can be illegible above a previous owner's.
+  const owners = parties.filter(({ role }) => role === 'owner' || role === 'previousOwner');
+  return owners.length > 0 ? owners.slice(-1) : parties;
 }
 
 /** An unlabeled party with less than this is usually a heading or a value that resembles a name. */

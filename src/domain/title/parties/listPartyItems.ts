@@ -18,7 +18,7 @@ export interface PartyItem extends Omit<LinePart, 'type'> {
 
 type ItemContent = Pick<PartyItem, 'type' | 'text' | 'state' | 'zip'>;
 
-const PARTY_LABEL_TYPES: PartyLabelType[] = ['owner', 'lienholder', 'otherParty'];
+const PARTY_LABEL_TYPES: PartyLabelType[] = ['owner', 'lienholder', 'previousOwner', 'otherParty'];
 const MAX_LINES_FROM_STREET_TO_LOCALITY = 5;
 
 export function getPartyLabelType(item: Token | PartyItem | undefined): PartyLabelType | undefined {

@@ -14,7 +14,8 @@ const CONNECTOR = '\\(?(?:AND ?[/I]? ?OR|&/OR|AND|OR)\\)?';
 const CONNECTOR_PATTERN = new RegExp(`(?:^| )${CONNECTOR}(?: |$)|AND/OR| ?[&/] ?`, 'i');
 const OUTER_CONNECTOR_PATTERN = new RegExp(`^(?:${CONNECTOR}|&) | (?:${CONNECTOR}|&)$`, 'gi');
 const ANNOTATION_PATTERNS = [
-  /\(?\b(?:JT ?WROS|JTROS|JTRS|WROS|JT TEN|TEN COM|TENCOM|ET ?UX|ET ?AL|LESSOR|LESSEE|LSR|LSE)\b\)?/gi,
+  /\(?\b(?:JT ?WROS|JTROS|JTRS|WROS|JT TEN|TEN ?COM|ET ?UX|ET ?AL)\b\)?/gi,
+  /\(?\b(?:LESSOR|LESSEE|LSR|LSE)\b\)?/gi,
   /\b(?:(?:AS )?JOINT TENAN|TENANTS (?:IN|BY)|(?:WITH )?(?:FULL )?RIGHTS? (?:OF|TO) SURV).*/i,
   /(?:^(?:C\/O|ATTN|DBA|TOD:)| TOD(?= \S+ \S+)| DBA\b).*/i,
   // Dates, customer numbers and list numbering.
@@ -24,6 +25,8 @@ const ANNOTATION_PATTERNS = [
   // Legend entries, such as `S-SALVAGE` and `W = FLOOD`.
   /(?:^| )(?:\w ?=.*|([A-Z]) ?- ?\1[A-Z]+\b|\w ?-$)/g,
 ];
+/** A dealer's name can contain a lender's word: `EZ CREDIT AUTO SALES`. */
+const DEALER_NAME_PATTERN = / (?:SALES|MOTORS|CARS)(?:,? (?:LLC|INC|CO)\.?)?$/i;
 const MIN_JOINED_NAME_LENGTH = 9;
 
 function listWordKeys(text: string): string[] {
@@ -31,6 +34,7 @@ function listWordKeys(text: string): string[] {
 }
 
 export function isLenderName(text: string): boolean {
+  if (DEALER_NAME_PATTERN.test(text)) return false;
   return (
     listWordKeys(text).some((key) => LENDER_WORDS.has(key)) ||
     /CREDIT|FINANC|BANKNA$/.test(toLookupKey(text))
@@ -62,11 +66,9 @@ export function isNameLine(text: string): boolean {
   if (MAKES_BY_CODE.has(key) || COLORS_BY_CODE.has(key) || findBodies(key)) return false;
 
   const wordKeys = listWordKeys(text);
-  if (
-    /[$%=#:]|\d.*\d|\b\d\b/.test(text) ||
-    wordKeys.some((word) => FORM_WORDS.has(word) || SENTENCE_WORDS.has(word))
-  )
-    return false;
+  const hasNumberOrSymbol = /[$%=#:]|\d.*\d|\b\d\b/.test(text);
+  const isPreprinted = wordKeys.some((word) => FORM_WORDS.has(word) || SENTENCE_WORDS.has(word));
+  if (hasNumberOrSymbol || isPreprinted) return false;
   return wordKeys.length > 1
     ? key.length > 4 && wordKeys.some((word) => word.length > 2)
     : key.length >= MIN_JOINED_NAME_LENGTH;

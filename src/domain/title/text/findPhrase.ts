@@ -20,7 +20,7 @@ interface PhraseIndex {
 
 const CHARACTERS_PER_EDIT = 3.3;
 const MAX_EDIT_COUNT = 5;
-const MAX_LENGTH_DIFFERENCE = 3;
+const MAX_LENGTH_DIFFERENCE = 2;
 const MAX_SHORT_LABEL_LENGTH = 5;
 const ENDING_PATTERN = /^(?:ID|NO|NR|TO|OF|OR|EE|YR|WT|NUM|NBR|WGT)$/;
 

@@ -13,8 +13,9 @@ export interface Segment {
 
 const MAX_INLINE_LABEL_SPAN_COUNT = 10;
 const MIN_SENTENCE_WORD_COUNT = 7;
-/** One edit turns a shorter label into a name: `MAKE` and `MIKE`, `BRANDS` and `BRANDY`. */
-const MIN_DISTINCTIVE_LENGTH = 7;
+/** One edit turns a short label into a name: `MAKE` and `MIKE`, `BRANDS` and `BRANDY`. */
+const MAX_SHORT_LABEL_LENGTH = 6;
+const LENGTH_PER_EDIT = 1.5;
 const ADDRESS_PATTERN = /^[A-Z ,.]{3,24} [A-Z]{2} \d{5}(?:-\d{4})?$/;
 /** A legend's code, such as `A -` or `1.`, or a misread checkbox at the start of a line. */
 const STATUS_MARKER_PATTERN = /(?:^| )(?:\w{1,2} ?=|\w ?[-.)])$|^(?!\d\d)\S{1,2}$/;
@@ -40,9 +41,10 @@ function hasColon({ words }: Span): boolean {
 }
 
 function isDistinctive({ key, editCount }: PhraseMatch): boolean {
-  return key.length - 1.5 * editCount >= MIN_DISTINCTIVE_LENGTH;
+  return key.length - LENGTH_PER_EDIT * editCount > MAX_SHORT_LABEL_LENGTH;
 }
 
+/** True when the match of `span` needs no support from the rest of its line. */
 function isReliable({ match }: Span): boolean {
   return (
     !!match && !AMBIGUOUS_LABELS.has(match.key) && (match.editCount === 0 || isDistinctive(match))

@@ -1,7 +1,8 @@
-/** A title has about 100 lines and 500 words. The limits bound the time spent on other input. */
+/** A title has a few hundred words. The limits bound the time spent on other input. */
 const MAX_LINE_COUNT = 400;
 const MAX_LINE_LENGTH = 400;
-const MAX_TEXT_LENGTH = 12_000;
+const MAX_WORD_COUNT = 1_000;
+const MAX_WORD_LENGTH = 60;
 
 export interface Line {
   /** A word keeps its case and its trailing punctuation. */
@@ -13,12 +14,15 @@ export interface Line {
 const REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
   [/[‘’`]/g, "'"],
   [/[–—]/g, '-'],
+  // A checkbox becomes the letter that OCR most often reads in its place.
+  [/[☐□]|\[ ?\]/g, ' O '],
   [/[^A-Za-zÀ-ÖØ-öø-ž0-9.,:'&/#$%()=?@-]+/g, ' '],
   [/\b(title|document|control|vin|plate) ?#/gi, '$1 NO '],
-  [/ ?([:,])(?!\d{3}(?!\d))|(:)/g, '$1$2 '],
+  [/ ?(:|,(?!\d{3}(?!\d))) ?/g, '$1 '],
   [/([a-z]{3}\.?|\bN[Oo]\.)(?=[A-Z]{2}|[A-Z]?\d\d)/g, '$1 '],
   [/^(OWNER(?:\(S\))?(?!SHIP)|MAKE(?=\S+$)|MODEL|COLOR(?!ADO))(?=[A-Z]{3})/, '$1 '],
   [/(NUMBER|TITLE ?NO|ODOMETER|READING|MILEAGE|YEAR|\bVIN)(?=[A-Z]?\d)/g, '$1 '],
+  [/((?:^| )\d{1,3})(?:, ?|\. | (?=\d{3} ?(?:MI|KM)(?:LES)?$))(\d{3})(?=$| ?(?:MI|KM))/, '$1,$2'],
   [/(\d)[/-]?(?=(?:MI|KM)\b|MILES|ACTUAL|NOT|EXEMPT|EXCEEDS)/g, '$1 '],
   [/\b((?:19|20)\d\d)(?=[A-Z]{3,}\b)/g, '$1 '],
   [/(\d\d\/\d\d\/(?:19|20)\d\d)/g, ' $1 '],
@@ -37,18 +41,19 @@ function splitWords(text: string): string[] {
   )
     .split(' ')
     .map((word) => restoreLetters(word.replace(/^[.,:'-]+(?=\w)/, '')))
-    .filter((word) => /[^.,:']/.test(word));
+    .filter((word) => /[^.,:']/.test(word) && word.length <= MAX_WORD_LENGTH);
 }
 
 /** Splits recognized blocks, of one line on iOS and of several on Android, into lines of words. */
 export function splitLines(textBlocks: string[]): Line[] {
   const lines: Line[] = [];
-  let remainingLength = MAX_TEXT_LENGTH;
+  let remainingWordCount = MAX_WORD_COUNT;
   for (const [blockIndex, block] of textBlocks.slice(0, MAX_LINE_COUNT).entries()) {
-    for (const fullText of block.split(/[\r\n]+/, MAX_LINE_COUNT - lines.length)) {
-      const text = fullText.slice(0, Math.min(MAX_LINE_LENGTH, remainingLength));
-      remainingLength -= text.length;
-      lines.push({ words: splitWords(text), blockIndex });
+    for (const text of block.split(/[\r\n]+/, MAX_LINE_COUNT - lines.length)) {
+      if (remainingWordCount === 0) break;
+      const words = splitWords(text.slice(0, MAX_LINE_LENGTH)).slice(0, remainingWordCount);
+      remainingWordCount -= words.length;
+      lines.push({ words, blockIndex });
     }
   }
   return lines.filter(({ words }) => words.length > 0);

@@ -24,6 +24,8 @@ export const LABEL_DISTANCE = {
   unrelated: 8,
 } as const;
 
+/** A title has about 50 phrases. The limit bounds the comparisons of labels with values. */
+const MAX_PHRASE_COUNT = 120;
 const DISTANCE_PER_COLUMN = 0.5;
 const DISTANCE_PER_FOLLOWING_CELL = 0.25;
 const DISTANCE_PER_PRECEDING_CELL = 0.5;
@@ -51,7 +53,7 @@ export function createTitlePage(tokens: Token[], partyTokens: Token[]): TitlePag
   const vehicleTokens = tokens.filter((token) => !excludedTokens.has(token));
   return {
     tokens: vehicleTokens,
-    phrases: tokens.filter(({ type }) => type !== 'word'),
+    phrases: tokens.filter(({ type }) => type !== 'word').slice(0, MAX_PHRASE_COUNT),
     terms: listTerms(vehicleTokens),
     valueDirection: detectValueDirection(vehicleTokens),
   };
@@ -85,6 +87,7 @@ function countColumnsBetween(label: Token, value: Token): number {
 export function measureDistance(page: TitlePage, label: Token, value: Token): number {
   const cellOffset = value.cellIndex - label.cellIndex;
   if (cellOffset === 1 && value.lineIndex === label.lineIndex) return LABEL_DISTANCE.sameLine;
+  if (value.followsLabel) return LABEL_DISTANCE.unrelated;
 
   const offset = cellOffset * page.valueDirection;
   if (offset === 1 && value.blockIndex === label.blockIndex && label.isWholeLine) {

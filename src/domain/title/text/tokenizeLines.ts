@@ -2,6 +2,7 @@ import { segmentLine, type Segment } from './segmentLine';
 import type { Line } from './splitLines';
 import { ODOMETER_STATUSES } from '../../deal/types';
 import { groupAdjacent } from '../collections';
+import { MAKES_BY_CODE } from '../vocabulary/makes';
 import { toLookupKey } from '../vocabulary/wordList';
 
 interface LineSegment extends Segment {
@@ -10,6 +11,8 @@ interface LineSegment extends Segment {
   lineIndex: number;
   blockIndex: number;
   isWholeLine: boolean;
+  /** True when a label directly precedes the segment on its line. */
+  followsLabel: boolean;
 }
 
 /**
@@ -44,7 +47,7 @@ function isAlphabeticWord({ type, key }: LineSegment): boolean {
 function isSameCell(previous: LineSegment, current: LineSegment): boolean {
   if (previous.lineIndex !== current.lineIndex || !isAlphabeticWord(current)) return false;
   const isNumberSuffix = /\d{5}$/.test(previous.key) && /^(?:..?|MILES)$/.test(current.key);
-  return isNumberSuffix || isAlphabeticWord(previous);
+  return isNumberSuffix || (isAlphabeticWord(previous) && !MAKES_BY_CODE.has(previous.key));
 }
 
 /** Counts an alphabetic cell inside a row of labels as an unknown or illegible label. */
@@ -57,10 +60,15 @@ function isLabelCell(cell: Cell, index: number, cells: Cell[]): boolean {
 
 export function tokenizeLines(lines: Line[]): Token[] {
   const segments = lines.flatMap(({ words, blockIndex }, lineIndex) =>
-    segmentLine(words).map(({ type, text }) => {
-      const isWholeLine = text === words.join(' ');
-      return { type, text, key: toLookupKey(text), lineIndex, blockIndex, isWholeLine };
-    }),
+    segmentLine(words).map(({ type, text }, index, lineSegments) => ({
+      type,
+      text,
+      key: toLookupKey(text),
+      lineIndex,
+      blockIndex,
+      isWholeLine: lineSegments.length === 1,
+      followsLabel: isLabel(lineSegments[index - 1]),
+    })),
   );
   const cells = groupAdjacent(segments, isSameCell).map((cell, cellIndex, allCells) => ({
     cell,

@@ -1,6 +1,6 @@
 import { splitWordList } from './wordList';
 
-/** Each entry lists the bodies that its codes can mean. The first applies when the VIN is silent. */
+/** Each entry lists the bodies that its codes can mean. The first is the default. */
 const BODY_CODES: [bodies: string[], codes: string][] = [
   [['Sedan'], 'SEDAN SD SDN SED SEDN'],
   [['Coupe'], 'COUPE CP CPE COUP COU 2DSD 2DSDN 2DRSD 2DRSDN 2S'],
