@@ -8,7 +8,12 @@ export function StackNavigator({ children }: PropsWithChildren) {
   const colors = useColors();
   return (
     <Stack
-      screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
+      screenOptions={{
+        headerShown: false,
+        // On iOS 26 a swipe anywhere goes back, which would take strokes from the signature pad.
+        fullScreenGestureEnabled: false,
+        contentStyle: { backgroundColor: colors.background },
+      }}
     >
       {children}
     </Stack>

@@ -30,7 +30,6 @@ export function useProfileForm(profile: SellerProfile | null) {
     await saveSellerProfile(dependencies, inputs);
     setSavedInputs(inputs);
     navigateBack();
-    showToast(t.settings.profileSaved);
   }, t.errors.saveFailed);
 
   return { inputs, setInputs, isSubmitted, hasUnsavedChanges: inputs !== savedInputs, saveAction };

@@ -3,8 +3,14 @@ import { SHARED_FILES_DIRECTORY } from './sharedFiles';
 import { readDeals } from '../db/dealRepository';
 import { DEALS_DIRECTORY, getDealDirectory, listDealFilePaths } from '../domain/deal/dealFiles';
 
-/** The last three belong to expo-print, expo-image-picker and expo-image-manipulator. */
-const TEMPORARY_DIRECTORIES = [SHARED_FILES_DIRECTORY, 'Print', 'ImagePicker', 'ImageManipulator'];
+/** The others are written by `PdfPrinter`, `PhotoPicker`, `ImageEditor` and `FilePicker`. */
+const TEMPORARY_DIRECTORIES = [
+  SHARED_FILES_DIRECTORY,
+  'Print',
+  'ImagePicker',
+  'ImageManipulator',
+  'FilePicker',
+];
 
 /** Listing a directory blocks the JavaScript thread, so one batch stays within a frame. */
 const SWEEP_BATCH_SIZE = 10;

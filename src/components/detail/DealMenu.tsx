@@ -28,7 +28,12 @@ export function DealMenu({ dealId }: { dealId: string }) {
         accessibilityLabel={t.detail.moreActions}
         onPress={() => setOverlay('menu')}
       />
-      <Sheet isVisible={overlay === 'menu'} title={t.detail.moreActions} onDismiss={closeOverlay}>
+      <Sheet
+        isVisible={overlay === 'menu'}
+        title={t.detail.moreActions}
+        dismissKind="cancel"
+        onDismiss={closeOverlay}
+      >
         <ListRow
           icon="copy-outline"
           title={t.detail.duplicate}

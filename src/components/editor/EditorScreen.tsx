@@ -3,10 +3,12 @@ import type { View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import type { EditorStep } from '../../hooks/navigation';
-import { spacing } from '../../theme/spacing';
 import { ScrollScreen } from '../ui';
 import { EditorHeader } from './EditorHeader';
 import { ScrollToViewContext } from './ScrollAnchor';
+
+/** Keeps the section heading above a field in view. */
+const SCROLL_MARGIN = 64;
 
 interface EditorScreenProps {
   step: EditorStep;
@@ -27,7 +29,7 @@ export function EditorScreen({
   const scrollToView = useCallback((view: View) => {
     if (!contentRef.current) return;
     view.measureLayout(contentRef.current, (_x, y) =>
-      scrollViewRef.current?.scrollTo({ y: y - spacing.sm }),
+      scrollViewRef.current?.scrollTo({ y: y - SCROLL_MARGIN }),
     );
   }, []);
 

@@ -7,11 +7,14 @@ import { SelectField, type SelectOption } from '../ui';
 
 interface FormSelectFieldProps<Name extends FieldName> {
   name: Name;
+  /** Replaces the visible label. A screen reader still gets the full one. */
+  shortLabel?: string;
   options: SelectOption<FormValues[Name]>[];
 }
 
 export function FormSelectField<Name extends FieldName>({
   name,
+  shortLabel,
   options,
 }: FormSelectFieldProps<Name>) {
   const field = useFormField(name);
@@ -20,6 +23,7 @@ export function FormSelectField<Name extends FieldName>({
     <ScrollAnchor name={name}>
       <SelectField
         {...field}
+        label={shortLabel ?? field.label}
         options={options}
         onChange={(value) => editForm((form) => setFieldValues(form, { [name]: value }))}
       />

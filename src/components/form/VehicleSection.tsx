@@ -51,9 +51,10 @@ export function VehicleSection() {
         onFix={() => startOdometerEntry({ odometer: '' })}
       />
       <WarningPrompt warning="odometerBelowTitle" onFix={() => odometerRef.current?.focus()} />
-      <Columns minWidths={WIDE_COLUMNS}>
+      <Columns minWidths={[130, 184]}>
         <FormSelectField
           name="odometerUnit"
+          shortLabel={t.review.unit}
           options={listOptions(ODOMETER_UNITS, t.deal.odometerUnits)}
         />
         <FormSelectField

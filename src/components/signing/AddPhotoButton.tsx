@@ -29,6 +29,7 @@ export function AddPhotoButton({ label, onAdded }: { label: string; onAdded: () 
       <Sheet
         isVisible={isSheetVisible}
         title={t.signing.addPhotoTitle}
+        dismissKind="cancel"
         onDismiss={() => setIsSheetVisible(false)}
       >
         <ListRow

@@ -53,15 +53,15 @@ export function SigningCard({
         <SectionHeader title={roleName}>
           <Tag label={t.signing.states[signingState]} tone={STATE_TONES[signingState]} />
         </SectionHeader>
-        {isRequested && !signature && (
-          <Notice
-            tone="error"
-            icon="alert-circle"
-            message={t.signing.signatureRequired(roleName)}
-          />
-        )}
         {isOpen ? (
           <View style={styles.panel}>
+            {isRequested && !signature && (
+              <Notice
+                tone="error"
+                icon="alert-circle"
+                message={t.signing.signatureRequired(roleName)}
+              />
+            )}
             <Panel party={party} {...panelProps} />
           </View>
         ) : (
@@ -89,7 +89,7 @@ export function SigningCard({
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs },
-  panel: { gap: spacing.md },
+  panel: { gap: spacing.md, paddingTop: spacing.xs },
   summary: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -13,10 +13,18 @@ export interface SheetProps {
   isVisible: boolean;
   title: string;
   onDismiss: () => void;
+  /** `done` suits a sheet that edits a value, and `cancel` a list of actions. */
+  dismissKind?: 'done' | 'cancel';
 }
 
 /** A bottom sheet. `children` render in a portal, outside the screen's own contexts. */
-export function Sheet({ isVisible, title, onDismiss, children }: PropsWithChildren<SheetProps>) {
+export function Sheet({
+  isVisible,
+  title,
+  onDismiss,
+  dismissKind = 'done',
+  children,
+}: PropsWithChildren<SheetProps>) {
   const t = useTranslations();
   const { bottom } = useSafeAreaInsets();
   return (
@@ -35,7 +43,7 @@ export function Sheet({ isVisible, title, onDismiss, children }: PropsWithChildr
           style={[styles.card, { paddingBottom: bottom + spacing.md }]}
         >
           <SectionHeader title={title}>
-            <Button label={t.common.done} variant="text" isCompact onPress={onDismiss} />
+            <Button label={t.common[dismissKind]} variant="text" isCompact onPress={onDismiss} />
           </SectionHeader>
           <ScrollView bounces={false}>{children}</ScrollView>
         </Card>

@@ -27,7 +27,7 @@ export function Tag({ label, tone }: { label: string; tone: Tone }) {
 
 const styles = StyleSheet.create({
   wrapper: { pointerEvents: 'none' },
-  chip: { borderRadius: radius.full },
+  chip: { borderWidth: 0, borderRadius: radius.full },
   label: {
     ...typography.badge,
     minHeight: 0,

@@ -89,7 +89,7 @@ const NEXT_FIELD_PROPS = {
 const styles = StyleSheet.create({
   outline: { borderRadius: radius.field },
   warningOutline: { borderWidth: 2 },
-  input: { paddingLeft: spacing.md, paddingRight: spacing.sm },
+  input: { paddingHorizontal: spacing.md },
   inputWithIcon: { paddingRight: 40 },
   multiline: { minHeight: 96, paddingTop: spacing.md, paddingBottom: spacing.md },
   trailingIcon: {

@@ -46,5 +46,5 @@ export function ToastProvider({ children }: PropsWithChildren) {
 }
 
 const styles = StyleSheet.create({
-  snackbar: { marginHorizontal: spacing.lg, borderRadius: radius.button },
+  snackbar: { pointerEvents: 'none', marginHorizontal: spacing.lg, borderRadius: radius.button },
 });

@@ -8,6 +8,7 @@ export const review = {
   vinPreStandard: 'Vehicles from before 1981 can have a shorter VIN, with no check digit.',
   bodyMissing:
     'The federal odometer disclosure asks for the body type. The PDF leaves a blank line for it.',
+  unit: 'Unit',
   noBrand: 'None stated',
   brandNote: 'The buyer sees this before signing, and it is printed on the bill of sale.',
   warnings: {

@@ -8,7 +8,6 @@ export const settings = {
   profileBusiness: 'Business',
   profileBusinessHint:
     'Both are printed on the bill of sale. A dealer number adds the FTC Buyers Guide sentence.',
-  profileSaved: 'Profile saved',
   profileInvalid: 'Fix the field marked below, then save.',
   proActive: 'Unlimited bills of sale',
   restorePurchases: 'Restore purchases',

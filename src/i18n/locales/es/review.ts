@@ -11,6 +11,7 @@ export const review: typeof englishReview = {
     'Los vehículos anteriores a 1981 pueden tener un VIN más corto, sin dígito de control.',
   bodyMissing:
     'La declaración federal del odómetro pide el tipo de carrocería. El PDF deja una línea en blanco.',
+  unit: 'Unidad',
   noBrand: 'No se indica',
   brandNote: 'El comprador lo ve antes de firmar y se imprime en la carta de venta.',
   warnings: {

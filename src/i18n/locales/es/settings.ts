@@ -10,7 +10,6 @@ export const settings: typeof englishSettings = {
   profileBusiness: 'Negocio',
   profileBusinessHint:
     'Ambos se imprimen en la carta de venta. Con un número de concesionario se agrega la frase de la Guía del comprador de la FTC.',
-  profileSaved: 'Perfil guardado',
   profileInvalid: 'Corrija el dato señalado y guarde.',
   proActive: 'Cartas de venta ilimitadas',
   restorePurchases: 'Restaurar compras',
