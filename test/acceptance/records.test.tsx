@@ -39,7 +39,11 @@ function expectFigure(label: string, value: string) {
 }
 
 describe('tax report', () => {
-  const renderReport = () => renderApp({ deals: EXAMPLE_DEALS, initialUrl: '/report' });
+  async function renderReport() {
+    const phone = await renderApp({ deals: EXAMPLE_DEALS, initialUrl: '/report' });
+    await pressControl('radio', '2026');
+    return phone;
+  }
 
   it('matches the worked example', async () => {
     await renderReport();

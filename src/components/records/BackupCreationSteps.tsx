@@ -53,8 +53,8 @@ export function BackupCreationSteps({ creation }: { creation: BackupCreation }) 
       <Notice
         tone="warning"
         icon="lock-open-outline"
-        title={t.backup.personalDetailsTitle}
-        message={t.backup.personalDetailsMessage}
+        title={t.backup.unencryptedTitle}
+        message={t.backup.unencryptedMessage}
       />
       <Card>
         <DetailRow label={t.backup.dealCount} value={formatInteger(step.file.dealCount)} />

@@ -43,6 +43,7 @@ export function CostsForm({ deal }: { deal: Deal }) {
       {COST_KEYS.map((key) => (
         <TextField
           key={key}
+          inputRef={form.inputRefs[key]}
           label={t.report[key]}
           value={form.inputs[key]}
           placeholder={t.form.optional}

@@ -9,13 +9,17 @@ import { ListGroup, ListRow } from '../ui';
 
 export function UncostedDealRow({ deal }: { deal: UncostedDeal }) {
   const t = useTranslations();
+  const details = [
+    formatDate(t, deal.saleDate, 'monthAndDay'),
+    formatSalePrice(t, deal.salePrice),
+    deal.buyerName,
+  ];
   return (
     <ListGroup>
       <ListRow
         icon="car-outline"
         title={formatVehicleName(deal)}
-        subtitle={`${deal.buyerName} · ${formatDate(t, deal.saleDate, 'monthAndDay')}`}
-        value={formatSalePrice(t, deal.salePrice)}
+        subtitle={details.join(' · ')}
         hasChevron
         onPress={() => router.navigate(`/deals/${deal.id}/costs`)}
       />

@@ -1,6 +1,8 @@
 import type { DealSummary } from '../deal/dealList';
 
 const MONTH_COUNT = 12;
+/** April, when the previous year's return is due. */
+const FILING_MONTH_INDEX = 3;
 
 /** Sums over completed deals, in cents. A deal is costed when it has a purchase cost. */
 export interface SalesTotals {
@@ -59,6 +61,13 @@ export function buildTaxReport(year: number, monthTotals: MonthTotals[]): TaxRep
     repairsAndFees,
     profit: costedDealCount === 0 ? null : costedSales - purchaseCost - repairsAndFees,
   };
+}
+
+/** Returns last year's report until its return is due, and otherwise the first of `reports`. */
+export function findDefaultReport(reports: TaxReport[], today: Date): TaxReport | undefined {
+  const previousYearReport = reports.find(({ year }) => year === today.getFullYear() - 1);
+  const isFilingSeason = today.getMonth() <= FILING_MONTH_INDEX;
+  return isFilingSeason && previousYearReport ? previousYearReport : reports[0];
 }
 
 /** Returns the index of the first month that has a deal and the highest sales, or else 0. */

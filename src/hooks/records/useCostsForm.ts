@@ -1,4 +1,5 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
 
 import { useDependencies } from '../../contexts/DependenciesContext';
 import type { Deal } from '../../domain/deal/types';
@@ -23,6 +24,10 @@ export function useCostsForm(deal: Deal) {
   /** Shows no error yet, because `3,8` is invalid on the way to `3,850`. */
   const [editedKey, setEditedKey] = useState<CostKey | null>(null);
   const [isSaved, setIsSaved] = useState(false);
+  const inputRefs = {
+    purchaseCost: useRef<TextInput>(null),
+    repairsAndFees: useRef<TextInput>(null),
+  };
   const costs = parseCostInputs(inputs);
   const hasUnsavedChanges = !isSaved && hasCostChanges(inputs, deal);
 
@@ -33,7 +38,11 @@ export function useCostsForm(deal: Deal) {
 
   const saveAction = useAction(async () => {
     setEditedKey(null);
-    if (COST_KEYS.some((key) => validateCost(inputs[key]))) return;
+    const invalidKey = COST_KEYS.find((key) => validateCost(inputs[key]));
+    if (invalidKey) {
+      inputRefs[invalidKey].current?.focus();
+      return;
+    }
     if (hasUnsavedChanges) await saveDealCosts(dependencies, deal.id, costs);
     setIsSaved(true);
   }, t.errors.saveFailed);
@@ -50,5 +59,14 @@ export function useCostsForm(deal: Deal) {
 
   const getError = (key: CostKey) => (key === editedKey ? null : validateCost(inputs[key]));
 
-  return { inputs, costs, hasUnsavedChanges, saveAction, changeInput, finishInput, getError };
+  return {
+    inputs,
+    inputRefs,
+    costs,
+    hasUnsavedChanges,
+    saveAction,
+    changeInput,
+    finishInput,
+    getError,
+  };
 }

@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { useLongTask } from './useLongTask';
 import { useDependencies } from '../../contexts/DependenciesContext';
+import { findDefaultReport } from '../../domain/report/taxReport';
 import { exportYearRecords } from '../../services/export/exportYearRecords';
 import { loadTaxReports } from '../../services/report/taxReport';
 import { useAction } from '../useAction';
@@ -12,6 +13,7 @@ export function useTaxReport() {
   const t = useTranslations();
   const dependencies = useDependencies();
   const task = useLongTask(t.report.exportCanceled);
+  const [today] = useState(() => new Date());
   const [selectedYear, selectYear] = useState<number | null>(null);
   const query = useQuery({ queryKey: ['taxReports'], queryFn: () => loadTaxReports(dependencies) });
   const reports = query.data ?? [];
@@ -25,7 +27,7 @@ export function useTaxReport() {
     query,
     years: reports.map(({ year }) => year),
     /** Undefined while loading, and when no deal is completed. */
-    report: reports.find(({ year }) => year === selectedYear) ?? reports[0],
+    report: reports.find(({ year }) => year === selectedYear) ?? findDefaultReport(reports, today),
     selectYear,
     exportAction,
     task,

@@ -34,12 +34,13 @@ export const backup = {
   createCanceled: 'Backup canceled',
   createFailed: "Couldn't create the backup. Free up some space and try again.",
   readyTitle: 'Your backup is ready',
-  readyMessage: 'One step left: save it somewhere other than this phone.',
+  readyMessage:
+    "It contains your buyers' personal details. Save it somewhere private, off this phone.",
   dealCount: 'Deals',
   fileSize: 'File size',
-  personalDetailsTitle: "It contains your buyers' personal details",
-  personalDetailsMessage:
-    'Anyone who has the file can read their names, addresses, license numbers and signatures. Keep it private.',
+  unencryptedTitle: 'The file has no password',
+  unencryptedMessage:
+    'Anyone who has it can see the names, addresses, license numbers and signatures in it.',
   share: 'Save or send backup',
   shareAgain: 'Save or send again',
   shareFailed: "Couldn't share the backup. Try again.",

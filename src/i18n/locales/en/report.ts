@@ -44,7 +44,7 @@ export const report = {
     saving: (dealNumber: string, total: string) => `Saving deal ${dealNumber} of ${total}`,
   },
   costsTitle: 'Costs and profit',
-  costsPrivate: 'Only you see this. It is never on the bill of sale.',
+  costsPrivate: 'Private. Never on the bill of sale.',
   costsEmpty: 'Add what you paid to see your profit here and in the tax report.',
   salePrice: 'Sale price',
   costHints: {

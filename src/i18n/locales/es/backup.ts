@@ -35,12 +35,13 @@ export const backup: typeof englishBackup = {
   createCanceled: 'Se canceló el respaldo',
   createFailed: 'No se pudo crear el respaldo. Libere espacio e intente de nuevo.',
   readyTitle: 'Su respaldo está listo',
-  readyMessage: 'Falta un paso: guárdelo en un lugar que no sea este teléfono.',
+  readyMessage:
+    'Contiene datos personales de sus compradores. Guárdelo en un lugar privado, fuera de este teléfono.',
   dealCount: 'Ventas',
   fileSize: 'Tamaño del archivo',
-  personalDetailsTitle: 'Contiene datos personales de sus compradores',
-  personalDetailsMessage:
-    'Quien tenga el archivo puede ver sus nombres, direcciones, números de licencia y firmas. Manténgalo en privado.',
+  unencryptedTitle: 'El archivo no tiene contraseña',
+  unencryptedMessage:
+    'Quien lo tenga puede ver los nombres, direcciones, números de licencia y firmas.',
   share: 'Guardar o enviar respaldo',
   shareAgain: 'Guardar o enviar otra vez',
   shareFailed: 'No se pudo compartir el respaldo. Intente de nuevo.',

@@ -45,7 +45,7 @@ export const report: typeof englishReport = {
     saving: (dealNumber, total) => `Guardando la venta ${dealNumber} de ${total}`,
   },
   costsTitle: 'Costos y ganancia',
-  costsPrivate: 'Solo usted ve esto. Nunca aparece en la carta de venta.',
+  costsPrivate: 'Privado. No aparece en la carta de venta.',
   costsEmpty: 'Agregue lo que pagó para ver su ganancia aquí y en el informe fiscal.',
   salePrice: 'Precio de venta',
   costHints: {
