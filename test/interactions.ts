@@ -2,6 +2,8 @@ import { Picker } from '@react-native-picker/picker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
+import type { FieldName } from '../src/domain/form/formFields';
+
 /** Longer than the autosave delay and every animation; shorter than a toast. */
 const SETTLE_DURATION_MS = 600;
 const RENDER_PASS_COUNT = 6;
@@ -41,4 +43,9 @@ export async function selectOption(label: string, value: string) {
 
 export function expectScreenTitle(title: string) {
   expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
+}
+
+/** Returns the view that holds a field of the deal form with its tag and its message. */
+export function getFieldFrame(fieldName: FieldName) {
+  return screen.getByTestId(fieldName);
 }

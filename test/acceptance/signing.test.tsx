@@ -1,0 +1,230 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+
+import { buildCompletedDeal, buildDeal, buildSignedDeal, DEAL_ID } from '../builders';
+import {
+  advanceToSignatures,
+  completeDeal,
+  extractPdfText,
+  getPreviewedHtml,
+  signOnPad,
+} from '../dealFlow';
+import { drawSignature } from '../drawSignature';
+import { readAllDeals } from '../faultInjection';
+import { expectScreenTitle, pressButton } from '../interactions';
+import { renderApp } from '../renderApp';
+import { BLANK_PNG } from '../signatureImages';
+
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => {}),
+  deactivateKeepAwake: jest.fn(async () => {}),
+}));
+
+const SIGNATURES_URL = `/edit/${DEAL_ID}/signatures`;
+const PREVIEW_URL = `/deals/${DEAL_ID}/pdf`;
+
+describe('Signatures', () => {
+  it('check 5: three points are rejected with "Signature too short"', async () => {
+    const dependencies = await renderApp();
+    await advanceToSignatures();
+    await pressButton('Use this signature');
+
+    drawSignature(3);
+    await pressButton('Accept');
+
+    const [deal] = await readAllDeals(dependencies);
+    expect(screen.getByText('Signature too short')).toBeOnTheScreen();
+    expect(deal.signatures.buyer).toBeUndefined();
+  });
+
+  it('asks the seller by name to adopt the cropped signature', async () => {
+    await renderApp();
+
+    await advanceToSignatures();
+
+    expect(
+      screen.getByText(/I, DANA WHITLOCK, confirm that this is my signature/),
+    ).toBeOnTheScreen();
+  });
+
+  it('refuses a crop without ink', async () => {
+    const { fileStore } = await renderApp();
+    jest.spyOn(fileStore, 'readBytes').mockResolvedValue(BLANK_PNG);
+    await advanceToSignatures();
+
+    await pressButton('Use this signature');
+
+    expect(screen.getByText(/There is no signature in the box/)).toBeOnTheScreen();
+  });
+
+  it('lets the seller sign on screen instead', async () => {
+    const dependencies = await renderApp();
+    await advanceToSignatures();
+
+    await pressButton('Sign on screen instead');
+    await signOnPad();
+
+    const [deal] = await readAllDeals(dependencies);
+    expect(deal.signatures.seller).toMatchObject({ source: 'drawn', cropRect: null });
+  });
+
+  it('crops from a second photo', async () => {
+    const { imageEditor } = await renderApp();
+    const cropToPng = jest.spyOn(imageEditor, 'cropToPng');
+    await advanceToSignatures();
+
+    await pressButton('Signed on the back? Add a photo');
+    await pressButton('Take photo');
+
+    expect(cropToPng.mock.lastCall[0]).toContain('signature-photo');
+  });
+
+  it('keeps the display awake only while the pad is open', async () => {
+    await renderApp();
+    await advanceToSignatures();
+    jest.mocked(activateKeepAwakeAsync).mockClear();
+    jest.mocked(deactivateKeepAwake).mockClear();
+
+    await pressButton('Use this signature');
+    expect(activateKeepAwakeAsync).toHaveBeenCalledTimes(1);
+    expect(deactivateKeepAwake).not.toHaveBeenCalled();
+
+    await signOnPad();
+    expect(deactivateKeepAwake).toHaveBeenCalledTimes(1);
+  });
+
+  it('keeps the strokes when the signature cannot be stored', async () => {
+    const { fileStore } = await renderApp({ deals: [buildDeal()], initialUrl: SIGNATURES_URL });
+    jest.spyOn(fileStore, 'writeFile').mockRejectedValueOnce(new Error('Disk full'));
+    await signOnPad();
+    expect(screen.getByText(/Couldn't save/)).toBeOnTheScreen();
+
+    await pressButton('Accept');
+
+    expect(screen.getByLabelText('Signature of Dana Whitlock')).toBeOnTheScreen();
+  });
+});
+
+describe('Create PDF', () => {
+  it('check 6: offline, the preview has the details, disclosures and both signatures', async () => {
+    const dependencies = await renderApp();
+    dependencies.billing.setOutcome('unreachable');
+
+    await completeDeal();
+
+    const html = getPreviewedHtml(dependencies);
+    for (const expectedText of [
+      '1HGCM82633A004352',
+      'Honda',
+      'Accord',
+      'DANA WHITLOCK',
+      'Marcus Bell',
+      '$3,850.00',
+      'Federal law',
+      '148,220',
+      'WITH ALL FAULTS',
+    ]) {
+      expect(extractPdfText(html)).toContain(expectedText);
+    }
+    expect(html.match(/data:image\/png;base64,iVBOR/g)).toHaveLength(2);
+  });
+
+  it('is blocked by a missing signature', async () => {
+    await renderApp({ deals: [buildDeal()], initialUrl: SIGNATURES_URL });
+    await signOnPad();
+
+    await pressButton('Create PDF');
+
+    expect(screen.getByText('The buyer must sign before the PDF is created')).toBeOnTheScreen();
+  });
+
+  it('opens the screen of the first missing field', async () => {
+    const deal = buildSignedDeal({ vehicle: { model: '' }, salePrice: null });
+    await renderApp({ deals: [deal], initialUrl: SIGNATURES_URL });
+
+    await pressButton('Create PDF');
+
+    expect(screen.getByText('Enter the model')).toBeOnTheScreen();
+  });
+
+  it('shows a toast and keeps the signed deal when rendering fails', async () => {
+    const dependencies = await renderApp({
+      deals: [buildSignedDeal()],
+      initialUrl: SIGNATURES_URL,
+    });
+    jest.spyOn(dependencies.pdfPrinter, 'renderPdf').mockRejectedValue(new Error('Disk full'));
+
+    await pressButton('Create PDF');
+
+    expect(screen.getByText(/Couldn't create the PDF/)).toBeOnTheScreen();
+    expect(await readAllDeals(dependencies)).toEqual([buildSignedDeal()]);
+  });
+});
+
+describe('PDF Preview', () => {
+  it('check 7: Share opens the share sheet with the PDF under a readable name', async () => {
+    const dependencies = await renderApp();
+    await completeDeal();
+
+    await pressButton('Share');
+
+    expect(dependencies.sharedFiles).toMatchObject([
+      {
+        fileName: 'Bill-of-Sale-2003-Honda-Accord-004352.pdf',
+        fileType: 'pdf',
+        text: getPreviewedHtml(dependencies),
+      },
+    ]);
+  });
+
+  it('prints once for a double tap', async () => {
+    const { printedUris } = await renderApp({
+      deals: [buildCompletedDeal()],
+      initialUrl: PREVIEW_URL,
+    });
+
+    fireEvent.press(screen.getByRole('button', { name: 'Print' }));
+    await pressButton('Print');
+
+    expect(printedUris).toHaveLength(1);
+  });
+
+  it('reopens the form and marks the PDF outdated on Edit', async () => {
+    const dependencies = await renderApp({
+      deals: [buildCompletedDeal()],
+      initialUrl: PREVIEW_URL,
+    });
+
+    await pressButton('Edit');
+
+    expectScreenTitle('Review fields');
+    expect(await readAllDeals(dependencies)).toMatchObject([
+      { status: 'completed', pdfOutdated: true },
+    ]);
+  });
+
+  it('states no change when Edit changed no value', async () => {
+    const dependencies = await renderApp({
+      deals: [buildCompletedDeal()],
+      initialUrl: PREVIEW_URL,
+    });
+    await pressButton('Edit');
+    await pressButton('Next');
+    await pressButton('Next');
+
+    await pressButton('Create PDF');
+
+    expect(getPreviewedHtml(dependencies)).toContain('Marcus Bell');
+    expect(getPreviewedHtml(dependencies)).not.toContain('when signed');
+  });
+
+  it('goes Home on Done, where the deal is listed as completed', async () => {
+    await renderApp();
+    await completeDeal();
+
+    await pressButton('Done');
+
+    const name = /^2003 Honda Accord, Marcus Bell, \$3,850, .*, Completed$/;
+    expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+  });
+});
