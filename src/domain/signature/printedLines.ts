@@ -16,7 +16,7 @@ type LineEquation = Pick<PrintedLine, 'intercept' | 'slope'>;
 /** About 10 degrees. */
 const MAX_SLOPE = 0.18;
 const SLOPE_COUNT = 91;
-const MAX_VOTER_COUNT = 400;
+const MAX_VOTER_COUNT = 300;
 const MAX_THICKNESS_PX = 8;
 const MAX_CENTER_ERROR_PX = 0.8;
 /** The fraction of the crop's columns in which a line must be visible and untouched. */
