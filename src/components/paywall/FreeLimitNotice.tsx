@@ -14,7 +14,7 @@ export function FreeLimitNotice() {
     <Notice tone="warning" icon="sparkles-outline" title={title} message={message}>
       <Button
         isCompact
-        variant="warning"
+        variant="warningText"
         label={action}
         onPress={() => router.navigate('/paywall')}
       />
