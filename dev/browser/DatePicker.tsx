@@ -3,7 +3,7 @@ import type { CSSProperties } from 'react';
 import type { DatePickerProps } from '../../src/adapters/DatePicker';
 
 const inputStyle: CSSProperties = {
-  margin: 16,
+  marginBottom: 16,
   padding: 12,
   border: '1px solid GrayText',
   borderRadius: 10,

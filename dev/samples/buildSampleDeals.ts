@@ -54,7 +54,7 @@ function buildDraft(index: number, now: Date): Deal {
   const ageDays = Math.round(index * 3 + index ** 2 * 0.6);
   const createdAt = new Date(now);
   createdAt.setDate(now.getDate() - ageDays);
-  const deal = createDeal(`00000000-0000-4000-8000-${String(index).padStart(12, '0')}`, createdAt);
+  const deal = createDeal(`7c3e5${100 + index}-0000-4000-8000-000000000000`, createdAt);
 
   const [vinPrefix, year, make, model, body, color, priceDollars] = getCyclicItem(
     SAMPLE_VEHICLES,
