@@ -13,6 +13,8 @@ const READING_PATTERN = /^(\d{1,3}(?:[,.]\d{3})|\d[,.]\d{3}[,.]\d{3}|\d{1,7})(?:
 /** Matches `03 0456 1821`, `OH 23 8997 9725`, `45432998554 YW` and `AB 1234567`. */
 const SPACED_IDENTIFIER_PATTERN =
   /^(?:(?:[A-Z]{2} )?\d{2,3} ?\d{3,4} ?\d{3,4}|\d{8,} [A-Z]{1,2}|[A-Z]{1,2} \d{6,})$/;
+/** Matches `2019`, `06182019` and `061819`. */
+const NUMERIC_DATE_PATTERN = /^(?:(?:\d{4})?(?:19|20)|(?:0\d|1[0-2])[0-3]\d)\d\d$/;
 const MISMATCH = Infinity;
 /** One digit is usually a count, four a weight and seven an identifier. */
 const READING_COSTS_BY_DIGIT_COUNT = [MISMATCH, 3.5, 1, 0, 0.25, -0.25, -0.25, 2];
@@ -72,7 +74,7 @@ const SHAPE_RATERS: Partial<Record<Token['type'], (term: Term) => number>> = {
   otherIdentifier: (term) => rateIdentifier(term) + 0.9,
   plate: ({ key }) => (/^(?=.*[A-Z]).{4,8}$/.test(key) ? 0 : 3.5),
   count: ({ key }) => (/^\d{1,2}$/.test(key) ? 1 : MISMATCH),
-  date: ({ key }) => (/^(?:\d{4})?(?:19|20)\d\d$/.test(key) ? 0.5 : MISMATCH),
+  date: ({ key }) => (NUMERIC_DATE_PATTERN.test(key) ? 0.5 : MISMATCH),
 };
 
 function listNumbers(page: TitlePage): Term[] {

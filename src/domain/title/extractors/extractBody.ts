@@ -3,7 +3,7 @@ import { findLowestCost } from '../collections';
 import { measureCodeDistance } from '../text/measureCodeDistance';
 import { keepLongestMatches, matchTerms, type FieldMatch } from '../text/terms';
 import { LABEL_DISTANCE, type TitlePage } from '../text/titlePage';
-import { findBodies } from '../vocabulary/bodies';
+import { canMeanBody, findBodies } from '../vocabulary/bodies';
 
 const VIN_AGREEMENT_BONUS = 2;
 
@@ -15,7 +15,8 @@ export function extractBody(
   const vinBody = decodedVin?.body ?? '';
   const matches = matchTerms(page.terms, ({ key }) => {
     const bodies = findBodies(key);
-    return bodies?.includes(vinBody) ? vinBody : bodies?.[0];
+    const agreesWithVin = bodies ? bodies.includes(vinBody) : canMeanBody(key, vinBody);
+    return agreesWithVin ? vinBody : bodies?.[0];
   });
   return findLowestCost(
     keepLongestMatches(matches),

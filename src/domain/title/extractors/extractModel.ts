@@ -45,15 +45,7 @@ function canBeModel(page: TitlePage, { text, key, tokens: [token] }: Term): bool
   return /^[A-Z\d]/.test(text);
 }
 
-/** Beside a blank model cell, other text looks like the model. The VIN's model rules most out. */
-function findUnlistedModel(page: TitlePage, vinModel: string): FieldMatch<string> | undefined {
-  const match = findUnlistedValue(page, 'model');
-  if (!match || vinModel === '') return match;
-  const isInline =
-    measureLabelDistance(page, 'model', match.term.tokens[0]) === LABEL_DISTANCE.sameLine;
-  return isInline || match.term.key[0] === toLookupKey(vinModel)[0] ? match : undefined;
-}
-
+/** Omits a model that it cannot expand when the VIN encodes one, which the form fills instead. */
 export function extractModel(
   page: TitlePage,
   { decodedVin, neighbors }: VehicleClues,
@@ -76,14 +68,18 @@ export function extractModel(
   };
   // The less certain a reading is, the nearer to its label it must be.
   const { unrelated, far, sameRow, nearby } = LABEL_DISTANCE;
-  return (
+  const listedModel =
     findModel(unrelated, (key) => (key === vinModelKey ? vinModel : undefined)) ??
     findModel(far, (key) =>
       isTruncation(key, vinModelKey) ? (modelsByKey.get(key) ?? vinModel) : undefined,
     ) ??
-    findModel(sameRow, (key) => (key.length > 2 ? modelsByKey.get(key) : undefined)) ??
-    findModel(sameRow, (key) => (isVariant(key, vinModelKey) ? vinModel : undefined)) ??
-    (vinModel ? undefined : findModel(nearby, (key) => expandTruncation(key, modelsByKey))) ??
-    findUnlistedModel(page, vinModel)
+    findModel(sameRow, (key) =>
+      key.length >= MIN_TRUNCATED_LENGTH ? modelsByKey.get(key) : undefined,
+    ) ??
+    findModel(sameRow, (key) => (isVariant(key, vinModelKey) ? vinModel : undefined));
+  if (listedModel || vinModel) return listedModel;
+  return (
+    findModel(nearby, (key) => expandTruncation(key, modelsByKey)) ??
+    findUnlistedValue(page, 'model')
   );
 }

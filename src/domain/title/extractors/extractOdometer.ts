@@ -1,5 +1,5 @@
 import { parseReading, type NumberAssignment } from './assignNumbers';
-import { listStatusPhrases } from './extractOdometerStatus';
+import { listStatusValues } from './extractOdometerStatus';
 import type { OdometerUnit } from '../../deal/types';
 import { getStatus } from '../text/segmentLine';
 import { matchTerms, type FieldMatch, type Term } from '../text/terms';
@@ -37,7 +37,7 @@ function hasMileageSuffix(page: TitlePage, term: Term): boolean {
 function isDisplacedByExemption(page: TitlePage, term: Term): boolean {
   const distance = measureLabelDistance(page, 'odometer', term.tokens[0]);
   const isShortNumber = term.key.length < MIN_DISTINCTIVE_DIGIT_COUNT;
-  return listStatusPhrases(page).some(
+  return listStatusValues(page).some(
     (phrase) =>
       phrase.key === 'EXEMPT' &&
       (measureLabelDistance(page, 'odometer', phrase) < distance ||

@@ -8,6 +8,7 @@ import {
   type TitlePage,
 } from '../text/titlePage';
 import type { Token } from '../text/tokenizeLines';
+import { SENTENCE_WORDS } from '../vocabulary/nameWords';
 
 /** `E` is absent: it means "exempt" in some states and "exceeds" in others. */
 const STATUSES_BY_COMMON_CODE: Partial<Record<string, OdometerStatus>> = {
@@ -18,7 +19,11 @@ const STATUSES_BY_COMMON_CODE: Partial<Record<string, OdometerStatus>> = {
   NAM: 'not_actual',
 };
 const MARKER_PATTERN = /^(?:(\S{1,2}) |(\w?)[-=.]|(\w)(?=ACTUAL|NOT|EXEMPT|EXCEEDS|MILEAGE))/;
+const STATUS_WORD_PATTERN = /ACTUAL|EXCEEDS|MECHANICAL/;
+const MAX_CODE_LENGTH = 3;
 const MAX_CELL_DISTANCE = 40;
+/** The lines of a neighboring column come between a legend's entries. */
+const MAX_LEGEND_LINE_GAP = 4;
 
 /** Returns the legend code or misread checkbox that starts `phrase`. */
 function findMarker(phrase: Token): string | undefined {
@@ -29,14 +34,27 @@ function countCellsBetween(first: Token, second: Token): number {
   return Math.abs(first.cellIndex - second.cellIndex);
 }
 
-/** True for `A - ACTUAL` at the status label, when no other coded status makes it a legend. */
+function countLinesBetween(first: Token, second: Token): number {
+  return Math.abs(first.lineIndex - second.lineIndex);
+}
+
+/** True for `A - ACTUAL` at the status label, when no nearby status makes it a legend. */
 function isCodedValue(page: TitlePage, phrase: Token): boolean {
-  const isCoded = (other: Token) => /^\w ?[-=]/.test(other.text) && getStatus(other) !== undefined;
+  const nearbyStatuses = page.phrases.filter(
+    (other) => getStatus(other) && countLinesBetween(other, phrase) <= MAX_LEGEND_LINE_GAP,
+  );
   return (
-    isCoded(phrase) &&
-    page.phrases.filter(isCoded).length === 1 &&
+    /^\w ?[-=]/.test(phrase.text) &&
+    nearbyStatuses.length === 1 &&
     measureLabelDistance(page, 'odometerStatus', phrase) <= LABEL_DISTANCE.sameColumn
   );
+}
+
+/** True when the line of `phrase` names a second status, legibly or not, or is a sentence. */
+function isInBoilerplateLine(page: TitlePage, phrase: Token): boolean {
+  return page.tokens
+    .filter(({ lineIndex, type }) => lineIndex === phrase.lineIndex && type !== phrase.type)
+    .some(({ key }) => STATUS_WORD_PATTERN.test(key) || SENTENCE_WORDS.has(key));
 }
 
 /** True for a legend entry, a checkbox option, a sentence's end or part of the assignment form. */
@@ -44,7 +62,7 @@ function isBoilerplate(page: TitlePage, phrase: Token): boolean {
   const followsAssignmentHeading = page.phrases.some(
     ({ type, cellIndex }) => type === 'assignmentHeading' && cellIndex < phrase.cellIndex,
   );
-  const isSentencePart = /^[a-z]{2}|\b[a-z]+\.$/.test(phrase.text);
+  const isSentencePart = /^[a-z]{2}|\b[a-z]+\.$|,$/.test(phrase.text);
   const isMarkedOption = findMarker(phrase) !== undefined && !isCodedValue(page, phrase);
   return followsAssignmentHeading || isSentencePart || isMarkedOption;
 }
@@ -52,30 +70,38 @@ function isBoilerplate(page: TitlePage, phrase: Token): boolean {
 /** True when `phrase` is one of a list of different statuses, whose checkboxes OCR dropped. */
 function isListedOption(phrase: Token, phrases: Token[]): boolean {
   return phrases.some(
-    (other) => other.type !== phrase.type && Math.abs(other.lineIndex - phrase.lineIndex) <= 1,
+    (other) => other.type !== phrase.type && countLinesBetween(other, phrase) <= 1,
   );
 }
 
-/** Lists the phrases that name a status, without an `EXEMPT` that fills a tax or fee cell. */
-export function listStatusPhrases(page: TitlePage): Token[] {
-  return page.phrases.filter((phrase) => {
-    if (phrase.type !== 'exempt') return getStatus(phrase) !== undefined;
-    const amountDistance = measureLabelDistance(page, 'amount', phrase);
-    return (
-      amountDistance > LABEL_DISTANCE.sameColumn ||
-      measureLabelDistance(page, 'odometer', phrase) <= LABEL_DISTANCE.nearby
-    );
-  });
+function isTaxExemption(page: TitlePage, phrase: Token): boolean {
+  return (
+    phrase.type === 'exempt' &&
+    measureLabelDistance(page, 'amount', phrase) <= LABEL_DISTANCE.sameColumn &&
+    measureLabelDistance(page, 'odometer', phrase) > LABEL_DISTANCE.nearby
+  );
+}
+
+function listStatusPhrases(page: TitlePage): Token[] {
+  return page.phrases
+    .filter(getStatus)
+    .filter((phrase) => !isTaxExemption(page, phrase) && !isInBoilerplateLine(page, phrase));
+}
+
+/** Lists the statuses that are printed for this vehicle, not preprinted on the form. */
+export function listStatusValues(page: TitlePage): Token[] {
+  return listStatusPhrases(page)
+    .filter((phrase) => !isBoilerplate(page, phrase))
+    .filter((phrase, _, phrases) => !isListedOption(phrase, phrases));
 }
 
 function findPrintedStatus(page: TitlePage, reading: Token | undefined): Token | undefined {
-  const statuses = listStatusPhrases(page);
-  const sameLineStatus = statuses.find((phrase) => phrase.lineIndex === reading?.lineIndex);
+  const sameLineStatus = listStatusPhrases(page).find(
+    ({ lineIndex }) => lineIndex === reading?.lineIndex,
+  );
   if (sameLineStatus) return sameLineStatus;
 
-  const values = statuses
-    .filter((phrase) => !isBoilerplate(page, phrase))
-    .filter((phrase, _, phrases) => !isListedOption(phrase, phrases));
+  const values = listStatusValues(page);
   if (!reading) {
     const isUppercaseOrLabeled = (phrase: Token) =>
       !/[a-z]/.test(phrase.text) ||
@@ -91,18 +117,26 @@ function findPrintedStatus(page: TitlePage, reading: Token | undefined): Token |
   );
 }
 
+/** Returns the letters that are printed with `reading`: `52310A` or `52310 A`. */
+function findReadingSuffix(page: TitlePage, reading: Token): string {
+  return page.tokens
+    .filter(({ cellIndex }) => cellIndex === reading.cellIndex)
+    .map(({ key }) => key.replace(/\d/g, ''))
+    .join('');
+}
+
 /** Resolves a code after the reading or at the status label, preferably by the title's legend. */
 function findCodedStatus(page: TitlePage, reading: Token): OdometerStatus | undefined {
   const labeledCode = page.tokens.find(
     (token) =>
-      token.key.length <= 3 &&
+      token.key.length <= MAX_CODE_LENGTH &&
       measureLabelDistance(page, 'odometerStatus', token) <= LABEL_DISTANCE.sameColumn,
   );
   const legend = new Map(
     page.phrases.filter(getStatus).map((phrase) => [findMarker(phrase), getStatus(phrase)]),
   );
   return [
-    reading.key.replace(/\d/g, ''),
+    findReadingSuffix(page, reading),
     getNextToken(page, reading)?.key.replace(/.*\d.*/, ''),
     labeledCode?.key,
   ]
@@ -114,5 +148,8 @@ export function extractOdometerStatus(
   page: TitlePage,
   reading: Token | undefined,
 ): OdometerStatus | undefined {
-  return getStatus(findPrintedStatus(page, reading)) ?? (reading && findCodedStatus(page, reading));
+  // A title that prints the status as a letter spells statuses out only in its legend.
+  const isCoded = reading && /^[ABCEN]$/.test(findReadingSuffix(page, reading));
+  const printedStatus = isCoded ? undefined : getStatus(findPrintedStatus(page, reading));
+  return printedStatus ?? (reading && findCodedStatus(page, reading));
 }

@@ -1,9 +1,11 @@
-import { hasConnector, splitCoOwners } from '../parties/partyNames';
+import { listOwnerNames } from '../parties/listOwnerNames';
+import { isBusinessName } from '../parties/partyNames';
 import { hasAddress, hasItem, isLender, listItems, type TitleParty } from '../parties/titleParty';
 import { isLabel, type Token } from '../text/tokenizeLines';
 import type { TitleFields } from '../titleFields';
 
 const MAX_LINES_FROM_OWNER_LABEL = 3;
+const LETTERS_BY_MISREAD: Partial<Record<string, string>> = { 1: 'I', 2: 'Z', 5: 'S', 8: 'B' };
 
 function countLinesBetween(first: TitleParty, second: TitleParty): number {
   return Math.min(
@@ -34,15 +36,11 @@ function findOwner(parties: TitleParty[], firstLabelLineIndex: number): TitlePar
   return isAtOwnerLabel ? unlabeledParty : partialOwner;
 }
 
-/** A single word is a name without its spaces only when alone or linked to the other names. */
-function listNameLines(owner: TitleParty): string[] {
-  const lines = listItems(owner, 'name').map(({ text }) => text);
-  const spacedLines = lines.filter((line) => line.includes(' '));
-  if (spacedLines.length === 0 || (lines.length === 2 && lines.some(hasConnector))) return lines;
-
-  const nameWords = spacedLines.flatMap((line) => line.match(/[A-Z]{3,}/gi) ?? []);
-  return lines.filter(
-    (line) => line.includes(' ') || nameWords.some((word) => line.includes(word)),
+/** Replaces the only digit of a word, as in `PR1CE`. Shorter words can be real: `A1 TOWING`. */
+function restoreLetters(text: string): string {
+  return text.replace(
+    /\b(?=\w{4})([A-Z]*)(\d)(?=[A-Z]*\b)/g,
+    (_, letters: string, digit: string) => letters + (LETTERS_BY_MISREAD[digit] ?? digit),
   );
 }
 
@@ -51,14 +49,17 @@ export function extractSeller(parties: TitleParty[], tokens: Token[]): TitleFiel
   const owner = findOwner(parties, tokens.find(isLabel)?.lineIndex ?? Infinity);
   if (!owner) return {};
 
-  const [sellerName, coSellerName] = new Set(listNameLines(owner).flatMap(splitCoOwners));
+  const nameLines = listItems(owner, 'name').map(({ text }) => text);
+  const [sellerName, coSellerName] = listOwnerNames(nameLines).map((name) =>
+    isBusinessName(name) ? name : restoreLetters(name),
+  );
   const [locality] = listItems(owner, 'locality');
   return {
     sellerName,
     coSellerName,
     sellerAddress1: listItems(owner, 'street')[0]?.text,
     sellerAddress2: listItems(owner, 'unit')[0]?.text,
-    sellerCity: locality?.text,
+    sellerCity: locality && restoreLetters(locality.text),
     sellerState: locality?.state,
     sellerZip: locality?.zip,
   };

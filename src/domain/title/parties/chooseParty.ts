@@ -8,6 +8,7 @@ import { toLookupKey } from '../vocabulary/wordList';
 /** Lines of other columns, such as a legend, can come between two lines of a party. */
 const MAX_LINE_GAP = 16;
 const MAX_NAME_LINE_GAP = 5;
+const MAX_CO_OWNER_BLOCK_GAP = 7;
 const MAX_OPEN_PARTY_COUNT = 8;
 const MAX_NAME_COUNT = 6;
 
@@ -46,6 +47,7 @@ function canAddName(party: TitleParty, item: PartyItem): boolean {
   const previousName = names.at(-1);
   if (hasItem(party, 'street') || names.length === MAX_NAME_COUNT) return false;
   if (!previousName) return true;
+  if (item.blockIndex - previousName.blockIndex > MAX_CO_OWNER_BLOCK_GAP) return false;
   if (isLenderName(item.text) !== isLender(party)) return false;
   if (party.role === 'previousOwner' && endsWithState(previousName.text)) return false;
   return party.role !== 'unlabeled' || areCoOwners(previousName, item);

@@ -13,8 +13,9 @@ function isContinuation(previousRun: TokenRun, run: TokenRun): boolean {
   const isStateAndZip = /^[A-Z]{2},? \d{5}(?:-\d{4})?$/i.test(text);
   const isUnitNumber =
     /^\d{1,4}[A-Z]?$/.test(text) && lastKey.length > 2 && UNIT_DESIGNATORS.includes(lastKey);
+  const isBoxNumber = lastKey === 'BOX' && /^\d+$/.test(text);
   const isGivenName = /^[A-Z'-]{2,},$/.test(joinTokenText(previousRun)) && /^[A-Z]{2}/.test(text);
-  return isZip || isStateAndZip || isUnitNumber || isGivenName;
+  return isZip || isStateAndZip || isUnitNumber || isBoxNumber || isGivenName;
 }
 
 /** Rejoins a name or address line that is printed in several cells, or that OCR split at a gap. */

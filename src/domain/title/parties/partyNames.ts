@@ -27,7 +27,11 @@ const ANNOTATION_PATTERNS = [
 ];
 /** A dealer's name can contain a lender's word: `EZ CREDIT AUTO SALES`. */
 const DEALER_NAME_PATTERN = / (?:SALES|MOTORS|CARS)(?:,? (?:LLC|INC|CO)\.?)?$/i;
+/** A single word of this length is taken for a full name without its spaces. */
 const MIN_JOINED_NAME_LENGTH = 9;
+/** One word no longer than `ELIZABETH`, with or without a middle initial. */
+const GIVEN_NAME_PATTERN = /^[A-Z]{2,9}(?: [A-Z]\.?)?$/i;
+const GENERATION_PATTERN = /,? (?:JR|SR|II|III|IV)\.?$/i;
 
 function listWordKeys(text: string): string[] {
   return text.split(/[ ,-]+/).map(toLookupKey);
@@ -52,6 +56,11 @@ export function hasConnector(text: string): boolean {
   return CONNECTOR_PATTERN.test(text);
 }
 
+/** True when a word of `name` occurs in `otherName`, whose spaces OCR may have dropped. */
+export function sharesWord(name: string, otherName: string): boolean {
+  return name.match(/[A-Z]{3,}/gi)?.some((word) => otherName.includes(word)) ?? false;
+}
+
 /** Removes what titles print beside a name: tenancy, beneficiaries, dates and legends. */
 export function removeAnnotations(text: string): string {
   return ANNOTATION_PATTERNS.reduce((result, pattern) => result.replace(pattern, ''), text)
@@ -66,23 +75,44 @@ export function isNameLine(text: string): boolean {
   if (MAKES_BY_CODE.has(key) || COLORS_BY_CODE.has(key) || findBodies(key)) return false;
 
   const wordKeys = listWordKeys(text);
-  const hasNumberOrSymbol = /[$%=#:]|\d.*\d|\b\d\b/.test(text);
+  const hasNumberOrSymbol = /[$%=#:()]|\d.*\d|\b\d\b/.test(text);
   const isPreprinted = wordKeys.some((word) => FORM_WORDS.has(word) || SENTENCE_WORDS.has(word));
-  if (hasNumberOrSymbol || isPreprinted) return false;
+  if (hasNumberOrSymbol || isPreprinted || /^PO.OX$/.test(key)) return false;
   return wordKeys.length > 1
     ? key.length > 4 && wordKeys.some((word) => word.length > 2)
     : key.length >= MIN_JOINED_NAME_LENGTH;
+}
+
+/** Repeats a surname that is printed once: `JANE & JOHN DOE`, or `DOE JANE & JOHN`. */
+function shareSurname(firstName: string, secondName: string): string[] {
+  const [isFirstGiven, isSecondGiven] = [firstName, secondName].map((name) =>
+    GIVEN_NAME_PATTERN.test(name),
+  );
+  if (isFirstGiven && !isSecondGiven && secondName.includes(' ')) {
+    const surname = secondName.replace(GENERATION_PATTERN, '').split(' ').at(-1);
+    return [`${firstName} ${surname}`, secondName];
+  }
+  const [surname, ...otherWords] = firstName.split(' ');
+  if (
+    isSecondGiven &&
+    !isFirstGiven &&
+    otherWords.length > 0 &&
+    !sharesWord(firstName, secondName)
+  ) {
+    return [firstName, `${surname} ${secondName}`];
+  }
+  return [firstName, secondName];
 }
 
 /** Splits a name line at AND, OR, `&` and `/`, except inside a business name. */
 export function splitCoOwners(text: string): string[] {
   const line = text.replace(OUTER_CONNECTOR_PATTERN, '');
   const names = line.split(CONNECTOR_PATTERN).map(removeAnnotations).filter(Boolean);
-  const [firstName = '', secondName = ''] = names;
-  if (isBusinessName(line)) {
-    return names.every((name) => name.includes(' ')) && isBusinessName(firstName) ? names : [line];
-  }
-  // `JOHN & MARY SMITH` prints the shared surname once.
-  const sharesSurname = /^[A-Z]{2,8}$/i.test(firstName) && secondName.includes(' ');
-  return sharesSurname ? [`${firstName} ${secondName.split(' ').at(-1)}`, secondName] : names;
+  const [firstName, secondName] = names;
+  if (!firstName || !secondName) return names;
+  if (!isBusinessName(line)) return shareSurname(firstName, secondName);
+
+  const isFirstComplete =
+    / OR /.test(line) || BUSINESS_SUFFIXES.has(listWordKeys(firstName).at(-1) ?? '');
+  return isFirstComplete && names.every((name) => name.includes(' ')) ? names : [line];
 }

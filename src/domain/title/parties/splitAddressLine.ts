@@ -28,10 +28,13 @@ const POSTDIRECTION = "(?: (?:[NS][EW]?|[EW]|EXT)\\b(?!['-])\\.?| (?:NORTH|SOUTH
 const WORD = "(?:(?:[A-Z][\\w'.-]*|\\d+ ?(?:ST|ND|RD|TH|MILE)) )";
 const SUFFIX = `(?:${TERMINAL_STREET_SUFFIXES.join('|')})\\b\\.?${POSTDIRECTION}`;
 const ROUTE = '(?:HIGHWAY|HWY|ROUTE|RTE|RT|(?:COUNTY|CO|STATE|FARM|RANCH) (?:ROAD|RD)|CR|FM|SR)';
+/** Matches `COUNTY ROAD B`, `STATE HWY KK` and `AVENUE C`. */
+const LETTERED_ROUTE = `(?:STATE |COUNTY )?(?:${ROUTE}|AVENUE|AVE) [A-Z]{1,2}`;
 const STREET_FORMS = [
   '(?:P[., ]*[O0][., ]*|POST OFFICE )B[O0]X ?[\\w?]+',
   '(?:(?:RR|HC|RT|ROUTE|RURAL ROUTE) ?\\d+,? )?BOX ?\\d+\\w?',
   `${HOUSE_NUMBER} ${WORD}{0,2}${ROUTE} \\d{1,4}[A-Z]?\\b(?: RD\\b)?${POSTDIRECTION}`,
+  `${HOUSE_NUMBER} ${PREDIRECTION}${LETTERED_ROUTE}(?=$|,| ${UNIT})`,
   `${HOUSE_NUMBER} [NSEW] \\d+ [NSEW]\\b`,
   `${HOUSE_NUMBER} ${WORD}{1,6}${SUFFIX}(?=$|,| \\d| ${UNIT})`,
   // Before other text, such as a city, the street ends at its first suffix.

@@ -84,7 +84,7 @@ function removeProse(spans: Span[]): Span[] {
   return spans.filter((span) => {
     const text = span.words.join(' ');
     if (span.match) return isInlineLabel || hasColon(span);
-    return isMixedCase ? !/[a-z]{2}|^[A-Z]?[a-z]\W*$/.test(text) : /\d/.test(text);
+    return isMixedCase ? !/[a-z]{2}|^[A-Z]?[a-z]\W*$/.test(text) : /\d{3}/.test(text);
   });
 }
 

@@ -18,15 +18,27 @@ const REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
   [/[☐□]|\[ ?\]/g, ' O '],
   [/[^A-Za-zÀ-ÖØ-öø-ž0-9.,:'&/#$%()=?@-]+/g, ' '],
   [/\b(title|document|control|vin|plate) ?#/gi, '$1 NO '],
+  // The state in `PREV AL TITLE NO` would leave `TITLE NO` as the label.
+  [/\b(prev\.?|previous|prior) [a-z]{1,2} (?=title)/gi, '$1 '],
   [/ ?(:|,(?!\d{3}(?!\d))) ?/g, '$1 '],
+  // A label joined to its value: `MakeFORD`, `COLORRED`, `YEAR2014`.
   [/([a-z]{3}\.?|\bN[Oo]\.)(?=[A-Z]{2}|[A-Z]?\d\d)/g, '$1 '],
   [/^(OWNER(?:\(S\))?(?!SHIP)|MAKE(?=\S+$)|MODEL|COLOR(?!ADO))(?=[A-Z]{3})/, '$1 '],
   [/(NUMBER|TITLE ?NO|ODOMETER|READING|MILEAGE|YEAR|\bVIN)(?=[A-Z]?\d)/g, '$1 '],
+  // Tesla's `MODEL3` would match the label `MODEL`.
+  [/\bMODEL(?=[3SXY]\b)/g, 'MODEL '],
+  // A reading split at its thousands: `52, 310`, `52 310 MI`.
   [/((?:^| )\d{1,3})(?:, ?|\. | (?=\d{3} ?(?:MI|KM)(?:LES)?$))(\d{3})(?=$| ?(?:MI|KM))/, '$1,$2'],
-  [/(\d)[/-]?(?=(?:MI|KM)\b|MILES|ACTUAL|NOT|EXEMPT|EXCEEDS)/g, '$1 '],
+  // A legend entry: `N-NOT ACTUAL`.
+  [/(^| )(\w) ?([-=])(?=ACTUAL|NOT|EXEMPT|EXCEEDS|MILEAGE)/gi, '$1$2 $3 '],
+  // Joined values: `52310MI`, `52310 KM/ACTUAL`, `2014FORD`, and any value beside a date.
+  [/(\d)[/-]?(?=(?:MI|KM)\b|MILES)/g, '$1 '],
+  [/(\d(?: MILES| MI| KM)?)[/I-]?(?=ACTUAL|NOT|EXEMPT|EXCEEDS)/g, '$1 '],
   [/\b((?:19|20)\d\d)(?=[A-Z]{3,}\b)/g, '$1 '],
   [/(\d\d\/\d\d\/(?:19|20)\d\d)/g, ' $1 '],
+  // Split values: `O' NEIL`, `MD 20 902`.
   [/\b([OD]') (?=[A-Z])/g, '$1'],
+  [/( [A-Z]{2} (?=[\d ]{6}(?:-|$))\d+) /, '$1'],
 ];
 
 /** Replaces 0 with O in a word that has letters and no other digit, such as `B0X`. */

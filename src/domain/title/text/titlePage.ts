@@ -83,6 +83,14 @@ function countColumnsBetween(label: Token, value: Token): number {
   return Math.min(Math.abs(innerOffset), Math.abs(outerOffset) + 0.5);
 }
 
+/** A value that OCR split from its label's block follows the row's intact blocks, which are skipped. */
+function countCells(label: Token, value: Token): number {
+  const isSplitBlock = value.cellIndex > label.cellIndex && !label.isPaired && !value.isPaired;
+  return isSplitBlock
+    ? value.unpairedCellCount - label.unpairedCellCount
+    : Math.abs(value.cellIndex - label.cellIndex);
+}
+
 /** Estimates from reading order alone how far `value` is printed from `label`. */
 export function measureDistance(page: TitlePage, label: Token, value: Token): number {
   const cellOffset = value.cellIndex - label.cellIndex;
@@ -96,8 +104,11 @@ export function measureDistance(page: TitlePage, label: Token, value: Token): nu
   if (cellOffset === 1 && label.columnCount === 1) return LABEL_DISTANCE.sameColumn;
 
   const distancePerCell = offset > 0 ? DISTANCE_PER_FOLLOWING_CELL : DISTANCE_PER_PRECEDING_CELL;
-  const sequenceDistance = LABEL_DISTANCE.nearby + distancePerCell * Math.abs(offset);
-  if (value.rowIndex !== label.rowIndex + page.valueDirection) return sequenceDistance;
+  const sequenceDistance = LABEL_DISTANCE.nearby + distancePerCell * countCells(label, value);
+  const hasOwnLabel =
+    value.isPaired && page.valueDirection === 1 && value.columnCount < label.columnCount;
+  if (hasOwnLabel || value.rowIndex !== label.rowIndex + page.valueDirection)
+    return sequenceDistance;
 
   const columnDistance =
     LABEL_DISTANCE.sameColumn + DISTANCE_PER_COLUMN * countColumnsBetween(label, value);

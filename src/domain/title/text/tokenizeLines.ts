@@ -1,7 +1,7 @@
 import { segmentLine, type Segment } from './segmentLine';
 import type { Line } from './splitLines';
 import { ODOMETER_STATUSES } from '../../deal/types';
-import { groupAdjacent } from '../collections';
+import { groupAdjacent, type NonEmptyArray } from '../collections';
 import { MAKES_BY_CODE } from '../vocabulary/makes';
 import { toLookupKey } from '../vocabulary/wordList';
 
@@ -21,12 +21,16 @@ interface LineSegment extends Segment {
  */
 export interface Token extends LineSegment {
   cellIndex: number;
+  /** True for a label and the value after it in one block, which belong to each other. */
+  isPaired: boolean;
+  /** The number of unpaired cells up to this one. */
+  unpairedCellCount: number;
   rowIndex: number;
   columnIndex: number;
   columnCount: number;
 }
 
-type Cell = LineSegment[];
+type Cell = NonEmptyArray<LineSegment>;
 
 const NON_LABEL_TYPES: Segment['type'][] = [
   'word',
@@ -55,7 +59,13 @@ function isLabelCell(cell: Cell, index: number, cells: Cell[]): boolean {
   const isLabelAt = (offset: number) => isLabel(cells[index + offset]?.[0]);
   if (isLabelAt(0)) return true;
   const isBetweenLabels = isLabelAt(-1) && isLabelAt(1) && (isLabelAt(-2) || isLabelAt(2));
-  return isBetweenLabels && cell.every(isAlphabeticWord);
+  const endsMixedCaseLabels = isLabelAt(-1) && isLabelAt(-2) && /[a-z]{2}/.test(cell[0].text);
+  return (isBetweenLabels || endsMixedCaseLabels) && cell.every(isAlphabeticWord);
+}
+
+function isPair(label: Cell | undefined, value: Cell | undefined): boolean {
+  if (!label || !value) return false;
+  return isLabel(label[0]) && !isLabel(value[0]) && label[0].blockIndex === value[0].blockIndex;
 }
 
 export function tokenizeLines(lines: Line[]): Token[] {
@@ -70,15 +80,17 @@ export function tokenizeLines(lines: Line[]): Token[] {
       followsLabel: isLabel(lineSegments[index - 1]),
     })),
   );
-  const cells = groupAdjacent(segments, isSameCell).map((cell, cellIndex, allCells) => ({
-    cell,
-    cellIndex,
-    isLabelRow: isLabelCell(cell, cellIndex, allCells),
-  }));
+  let unpairedCellCount = 0;
+  const cells = groupAdjacent(segments, isSameCell).map((cell, cellIndex, allCells) => {
+    const isPaired = isPair(cell, allCells[cellIndex + 1]) || isPair(allCells[cellIndex - 1], cell);
+    if (!isPaired) unpairedCellCount++;
+    const isLabelRow = isLabelCell(cell, cellIndex, allCells);
+    return { cell, isLabelRow, sequence: { cellIndex, isPaired, unpairedCellCount } };
+  });
   const rows = groupAdjacent(cells, (previous, next) => previous.isLabelRow === next.isLabelRow);
   return rows.flatMap((row, rowIndex) =>
-    row.flatMap(({ cell, cellIndex }, columnIndex) => {
-      const position = { cellIndex, rowIndex, columnIndex, columnCount: row.length };
+    row.flatMap(({ cell, sequence }, columnIndex) => {
+      const position = { ...sequence, rowIndex, columnIndex, columnCount: row.length };
       return cell.map((segment) => ({ ...segment, ...position }));
     }),
   );
