@@ -1,4 +1,5 @@
 import { useCallback, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { renderStrokesPng } from '../../domain/signature/renderStrokesPng';
 import { hasEnoughPoints } from '../../domain/signature/strokes';
@@ -6,6 +7,7 @@ import { playErrorHaptic } from '../../hooks/haptics';
 import { useKeepAwakeWhileFocused } from '../../hooks/useKeepAwakeWhileFocused';
 import { useTranslations } from '../../hooks/useTranslations';
 import { formatSignerName } from '../../i18n/formatDeal';
+import { spacing } from '../../theme/spacing';
 import { SignaturePad, type SignaturePadHandle } from '../signaturePad/SignaturePad';
 import { Button, Columns, Notice, Text } from '../ui';
 import type { SigningPanelProps } from './signingPanelProps';
@@ -39,16 +41,21 @@ export function PadPanel({ deal, party, isSaving, onSign }: SigningPanelProps) {
         {t.signing.padInstructions}
       </Text>
       <TermsSummary terms={deal} />
-      <SignaturePad
-        ref={padRef}
-        accessibilityLabel={t.signing.padLabel(party.name)}
-        hasError={isTooShort}
-        onStrokeStart={clearError}
-      />
+      <View>
+        <SignaturePad
+          ref={padRef}
+          accessibilityLabel={t.signing.padLabel(party.name)}
+          hasError={isTooShort}
+          onStrokeStart={clearError}
+        />
+        {/* An overlay, so that removing it does not move the pad under the finger. */}
+        <View style={styles.errorOverlay}>
+          {isTooShort && <Notice tone="error" icon="alert-circle" title={t.signing.tooShort} />}
+        </View>
+      </View>
       <Text variant="bodyStrong" align="center">
         {formatSignerName(t, party)}
       </Text>
-      {isTooShort && <Notice tone="error" icon="alert-circle" title={t.signing.tooShort} />}
       <Columns minWidths={[100, 100]}>
         <Button label={t.signing.clear} variant="text" onPress={clearPad} />
         <Button
@@ -61,3 +68,7 @@ export function PadPanel({ deal, party, isSaving, onSign }: SigningPanelProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  errorOverlay: { position: 'absolute', inset: spacing.sm, pointerEvents: 'none' },
+});
