@@ -18,15 +18,18 @@ function parseColor({ key, text }: Term): string | undefined {
   return first === second ? first : `${first}/${second}`;
 }
 
+/** Many titles print no color, so a two-letter code or another label's word needs a color label. */
+function requiresLabel({ key, tokens }: Term): boolean {
+  return key.length < NCIC_CODE_LENGTH || tokens[0].followsLabel;
+}
+
 export function extractColor(
   page: TitlePage,
   neighbors: (Term | undefined)[],
 ): FieldMatch<string> | undefined {
   return findLowestCost(
     keepLongestMatches(matchTerms(page.terms, parseColor)),
-    // Many titles print no color, so a two-letter code counts only at a color label.
-    ({ term }) =>
-      measureCodeDistance(page, 'color', term, term.key.length < NCIC_CODE_LENGTH ? [] : neighbors),
+    ({ term }) => measureCodeDistance(page, 'color', term, requiresLabel(term) ? [] : neighbors),
     LABEL_DISTANCE.sameRow,
   );
 }

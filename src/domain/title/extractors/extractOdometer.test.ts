@@ -4,6 +4,8 @@ it.each([
   ['removes thousands separators', ['ODOMETER READING', '104,626'], 104626],
   ['removes leading zeros', ['MILEAGE: 000185'], 185],
   ['joins digit groups that OCR split', ['ODOMETER: 52, 310'], 52310],
+  ['joins digit groups without a separator', ['ODOMETER', '187 517'], 187517],
+  ["skips a number in another label's block", ['ODOMETER', 'TAX BASE\n081047', '52310'], 52310],
   ['drops tenths', ['ODOMETER: 52310.4'], 52310],
   ['reads zero', ['ODOMETER: 0'], 0],
   ['reads a number with a unit and no label', ['37,304 MILES 01/01/2019 ACTUAL'], 37304],
@@ -17,6 +19,9 @@ it.each([
   ['a title number', ['ODOMETER', 'TITLE NUMBER', '50127733']],
   ['a short title number beside its label', ['ODOMETER:', 'TITLE NO: 501277']],
   ['a heavy weight beside its label', ['ODOMETER:', 'GVWR: 14000']],
+  ['a seven-digit identifier', ['ODOMETER', '5122486']],
+  ['a number in a sentence', ['ODOMETER', 'THE BUYER MUST APPLY WITHIN 30 DAYS']],
+  ['a two-digit number away from the label', ['ODOMETER', 'GAS', 'CLASS', '21']],
   ['a fee', ['ODOMETER', 'FEE', '$168.00']],
   ['another cell when the odometer is exempt', ['AXLES', 'ODOMETER', '2', 'EXEMPT', '3540']],
 ])('ignores %s', (_, textBlocks) => {

@@ -13,6 +13,11 @@ import type { Token } from '../text/tokenizeLines';
 
 /** A shorter number can as well be a weight or a count. */
 const MIN_DISTINCTIVE_DIGIT_COUNT = 5;
+const MAX_COUNT_DIGIT_COUNT = 2;
+
+function isTypicalReading({ text, isIsolated }: Term): boolean {
+  return isIsolated && /^\d{2,3},?\d{3}$/.test(text);
+}
 
 function parseUnit(token: Token | undefined): OdometerUnit | undefined {
   if (/^(?:KMS?|KILOMET(?:ER|RE)S)$/.test(token?.key ?? '')) return 'km';
@@ -45,16 +50,20 @@ function isDisplacedByExemption(page: TitlePage, term: Term): boolean {
   );
 }
 
+/** True for a short number away from the label, when another number can as well be the reading. */
+function isAmbiguous(page: TitlePage, term: Term, unassigned: Term[]): boolean {
+  if (term.key.length >= MIN_DISTINCTIVE_DIGIT_COUNT) return false;
+  if (measureLabelDistance(page, 'odometer', term.tokens[0]) < LABEL_DISTANCE.nearby) return false;
+  return term.key.length <= MAX_COUNT_DIGIT_COUNT || unassigned.some(isTypicalReading);
+}
+
 /** Where the label is illegible, accepts the only unexplained number with a reading's shape. */
 function listUnlabeledReadings(page: TitlePage, unassigned: Term[]): Term[] {
   const firstLabel = page.phrases.find(({ type }) => type === 'odometer' || type === 'owner');
-  const readings = unassigned.filter(
-    ({ text, isIsolated, tokens }) =>
-      isIsolated &&
-      /^\d{2,3},?\d{3}$/.test(text) &&
-      firstLabel?.type === 'owner' &&
-      tokens[0].cellIndex < firstLabel.cellIndex,
-  );
+  if (firstLabel?.type !== 'owner') return [];
+  const readings = unassigned
+    .filter(isTypicalReading)
+    .filter(({ tokens }) => tokens[0].cellIndex < firstLabel.cellIndex);
   return readings.length === 1 ? readings : [];
 }
 
@@ -72,7 +81,12 @@ export function extractOdometer(
     [...labeledTerms, ...listUnlabeledReadings(page, unassigned)],
     parseReading,
   );
-  return suffixedReading ?? readings.find(({ term }) => !isDisplacedByExemption(page, term));
+  return (
+    suffixedReading ??
+    readings.find(
+      ({ term }) => !isDisplacedByExemption(page, term) && !isAmbiguous(page, term, unassigned),
+    )
+  );
 }
 
 /** Returns the unit that follows `reading`, or else the one that the odometer's label names. */

@@ -2,6 +2,8 @@ import { parseTitleText } from '../parseTitleText';
 
 const READING = 'ODOMETER: 52310';
 const LEGEND = ['A - Actual Mileage', 'E - Exceeds Mechanical Limits', 'N - Not Actual Mileage'];
+const LEGEND_LINE =
+  'A-ACTUAL MILEAGE N-NOT THE ACTUAL MILEAGE M-MILEAGE EXCEEDS THE MECHANICAL LIMITS';
 
 it.each([
   ['reads ACTUAL after the reading', [`${READING} ACTUAL MILEAGE`], 'actual'],
@@ -11,6 +13,12 @@ it.each([
   ['reads EXEMPT in place of a reading', ['ODOMETER', 'EXEMPT'], 'exempt'],
   ['prefers the value to a legend', [READING, ...LEGEND, 'NOT ACTUAL MILEAGE'], 'not_actual'],
   ['reads a single coded value', [READING, 'ODOMETER STATUS', 'A - ACTUAL'], 'actual'],
+  [
+    'reads a code in its own cell above a one-line legend',
+    [READING, 'STATUS', 'A', LEGEND_LINE],
+    'actual',
+  ],
+  ['reads a status that is joined to the unit', [`${READING} KM/NOT ACTUAL`], 'not_actual'],
   ['resolves a code by the legend', [`${READING} E`, ...LEGEND], 'exceeds_limits'],
 ])('%s', (_, textBlocks, expected) => {
   expect(parseTitleText(textBlocks).odometerStatus).toBe(expected);
@@ -22,6 +30,16 @@ it.each([
     'a numbered legend',
     [READING, '0 = ACTUAL MILEAGE', 'OWNER', '4 = EXEMPT FROM ODOMETER DISCLOSURE'],
   ],
+  ['a legend on one line', [READING, LEGEND_LINE]],
+  ['a legend on the line of the reading', [`${READING} N-NOT ACTUAL A-ACTUAL`]],
+  [
+    'the only legible entry of a legend',
+    [READING, 'ODOMETER LEGEND', LEGEND[0], 'E - Cxceeda moc'],
+  ],
+  ['a legend entry for another code than the printed one', [`${READING} B`, 'Actual Mileage']],
+  ['a sentence about an exempt title', [READING, 'IF PREVIOUS STATE WAS TITLE EXEMPT,']],
+  ['a sentence that starts with a status', [READING, 'Exempt - Model year over 20 years old.']],
+  ['ACTUAL that OCR split from its NOT', [READING, 'NOT', 'ACTUAL MILEAGE']],
   ['a checkbox sentence', [READING, 'Odometer reading is not the actual mileage.']],
   ['a checkbox sentence in capitals', [READING, 'ODOMETER READING IS NOT THE ACTUAL MILEAGE']],
   ['the federal warning', [READING, 'WARNING - ODOMETER DISCREPANCY']],

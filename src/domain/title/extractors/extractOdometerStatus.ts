@@ -38,14 +38,14 @@ function countLinesBetween(first: Token, second: Token): number {
   return Math.abs(first.lineIndex - second.lineIndex);
 }
 
-/** True for `A - ACTUAL` at the status label, when no nearby status makes it a legend. */
+/** True for `A - ACTUAL` at the status label, when no nearby entry makes it a legend. */
 function isCodedValue(page: TitlePage, phrase: Token): boolean {
-  const nearbyStatuses = page.phrases.filter(
-    (other) => getStatus(other) && countLinesBetween(other, phrase) <= MAX_LEGEND_LINE_GAP,
-  );
+  const nearbyEntries = page.tokens
+    .filter((token) => getStatus(token) || /^[-=]$/.test(token.text))
+    .filter((token) => countLinesBetween(token, phrase) <= MAX_LEGEND_LINE_GAP);
   return (
     /^\w ?[-=]/.test(phrase.text) &&
-    nearbyStatuses.length === 1 &&
+    nearbyEntries.length === 1 &&
     measureLabelDistance(page, 'odometerStatus', phrase) <= LABEL_DISTANCE.sameColumn
   );
 }
@@ -62,9 +62,14 @@ function isBoilerplate(page: TitlePage, phrase: Token): boolean {
   const followsAssignmentHeading = page.phrases.some(
     ({ type, cellIndex }) => type === 'assignmentHeading' && cellIndex < phrase.cellIndex,
   );
-  const isSentencePart = /^[a-z]{2}|\b[a-z]+\.$|,$/.test(phrase.text);
+  const isSentencePart = /^[a-z]{2}|\b[a-z]+\.$/.test(phrase.text);
   const isMarkedOption = findMarker(phrase) !== undefined && !isCodedValue(page, phrase);
   return followsAssignmentHeading || isSentencePart || isMarkedOption;
+}
+
+/** True when OCR split `NOT` from the rest of `phrase`, which reverses its meaning. */
+function followsNegation(page: TitlePage, phrase: Token): boolean {
+  return page.tokens[page.tokens.indexOf(phrase) - 1]?.key === 'NOT';
 }
 
 /** True when `phrase` is one of a list of different statuses, whose checkboxes OCR dropped. */
@@ -91,7 +96,7 @@ function listStatusPhrases(page: TitlePage): Token[] {
 /** Lists the statuses that are printed for this vehicle, not preprinted on the form. */
 export function listStatusValues(page: TitlePage): Token[] {
   return listStatusPhrases(page)
-    .filter((phrase) => !isBoilerplate(page, phrase))
+    .filter((phrase) => !isBoilerplate(page, phrase) && !followsNegation(page, phrase))
     .filter((phrase, _, phrases) => !isListedOption(phrase, phrases));
 }
 
@@ -117,39 +122,41 @@ function findPrintedStatus(page: TitlePage, reading: Token | undefined): Token |
   );
 }
 
-/** Returns the letters that are printed with `reading`: `52310A` or `52310 A`. */
-function findReadingSuffix(page: TitlePage, reading: Token): string {
-  return page.tokens
-    .filter(({ cellIndex }) => cellIndex === reading.cellIndex)
-    .map(({ key }) => key.replace(/\d/g, ''))
-    .join('');
+/** Returns the code that is printed with `reading`: `52310A` or `52310 A`. */
+function findReadingCode(page: TitlePage, reading: Token): string | undefined {
+  const nextToken = getNextToken(page, reading);
+  const nextKey = nextToken?.lineIndex === reading.lineIndex ? nextToken.key : '';
+  return [reading.key.replace(/\d/g, ''), nextKey].find((key) => /^[ABCEN]$/.test(key));
 }
 
-/** Resolves a code after the reading or at the status label, preferably by the title's legend. */
-function findCodedStatus(page: TitlePage, reading: Token): OdometerStatus | undefined {
+/** Lists the cells that can hold a code: the one after `reading` and the one at the status label. */
+function listCellCodes(page: TitlePage, reading: Token): string[] {
+  const nextKey = getNextToken(page, reading)?.key ?? '';
   const labeledCode = page.tokens.find(
     (token) =>
       token.key.length <= MAX_CODE_LENGTH &&
       measureLabelDistance(page, 'odometerStatus', token) <= LABEL_DISTANCE.sameColumn,
   );
-  const legend = new Map(
-    page.phrases.filter(getStatus).map((phrase) => [findMarker(phrase), getStatus(phrase)]),
-  );
-  return [
-    findReadingSuffix(page, reading),
-    getNextToken(page, reading)?.key.replace(/.*\d.*/, ''),
-    labeledCode?.key,
-  ]
-    .map((code) => (code ? (legend.get(code) ?? STATUSES_BY_COMMON_CODE[code]) : undefined))
-    .find(Boolean);
+  return [/\d/.test(nextKey) ? '' : nextKey, labeledCode?.key ?? ''].filter(Boolean);
+}
+
+/** Prefers the title's own legend to the common meaning of `code`. */
+function resolveCode(page: TitlePage, code: string): OdometerStatus | undefined {
+  const legendEntry = page.phrases.filter(getStatus).find((phrase) => findMarker(phrase) === code);
+  return getStatus(legendEntry) ?? STATUSES_BY_COMMON_CODE[code];
 }
 
 export function extractOdometerStatus(
   page: TitlePage,
   reading: Token | undefined,
 ): OdometerStatus | undefined {
-  // A title that prints the status as a letter spells statuses out only in its legend.
-  const isCoded = reading && /^[ABCEN]$/.test(findReadingSuffix(page, reading));
-  const printedStatus = isCoded ? undefined : getStatus(findPrintedStatus(page, reading));
-  return printedStatus ?? (reading && findCodedStatus(page, reading));
+  // A title that prints a code with the reading spells statuses out only in its legend.
+  const readingCode = reading && findReadingCode(page, reading);
+  if (readingCode) return resolveCode(page, readingCode);
+
+  const printedStatus = getStatus(findPrintedStatus(page, reading));
+  if (printedStatus || !reading) return printedStatus;
+  return listCellCodes(page, reading)
+    .map((code) => resolveCode(page, code))
+    .find(Boolean);
 }

@@ -64,6 +64,10 @@ describe('choosing the owner', () => {
     expect(fields.sellerName).toBe('EZ CREDIT AUTO SALES');
   });
 
+  it('never takes a lender that follows an illegible owner', () => {
+    expect(parseTitleText(['OWNER', ...LENDER])).toStrictEqual({});
+  });
+
   it('never takes an unlabeled lender', () => {
     expect(parseTitleText(LENDER)).toStrictEqual({});
   });
@@ -78,6 +82,8 @@ describe('names', () => {
     'B & K HAULING INC',
     'SMITH AND SONS ROOFING',
     'ACE AUTO BODY LLC',
+    'SUMMIT PLUMBING AND HEATING INC',
+    'JANE DOE (TRUSTEE)',
     'MIKE LAKE',
   ])('keeps %s as printed', (sellerName) => {
     expect(parseTitleText(['OWNER', sellerName])).toStrictEqual({ sellerName });
@@ -101,6 +107,31 @@ describe('names', () => {
       coSellerName: 'JOHN DOE',
     });
   });
+
+  it.each([
+    ['HAWTHORNE GAIL & DEREK', 'HAWTHORNE GAIL', 'HAWTHORNE DEREK'],
+    ['VAN DYKE, GAIL M OR DEREK T', 'VAN DYKE, GAIL M', 'VAN DYKE, DEREK T'],
+    ['JANE Q & JOHN DOE JR', 'JANE Q DOE', 'JOHN DOE JR'],
+  ])('gives both co-owners the surname in %s', (line, sellerName, coSellerName) => {
+    expect(parseTitleText(['OWNER', line])).toStrictEqual({ sellerName, coSellerName });
+  });
+
+  it.each([
+    ['reads a name that resembles a label', ['JOHN TURNER', '12 ELM ST'], 'JOHN TURNER'],
+    ['restores a letter that was read as a digit', ['JANE PR1CE'], 'JANE PRICE'],
+    ['rejoins a business suffix', ['B & K MOTORS', 'LLC'], 'B & K MOTORS LLC'],
+    ['skips a misread label above co-owners', ['HAI TO', 'JANE DOE AND JOHN ROE'], 'JANE DOE'],
+  ])('%s', (_, lines, expected) => {
+    expect(parseTitleText(['OWNER', ...lines]).sellerName).toBe(expected);
+  });
+
+  it.each([
+    ['a post office box without its number', 'P O BOX'],
+    ['a locality with a short ZIP code', 'CARSON CITY NV 8970'],
+    ['noise with a parenthesis', 'EEE SSO) SOMA'],
+  ])('does not take %s for a co-owner', (_, line) => {
+    expect(parseTitleText(['OWNER', 'JANE DOE', line])).toStrictEqual({ sellerName: 'JANE DOE' });
+  });
 });
 
 describe('addresses', () => {
@@ -112,6 +143,8 @@ describe('addresses', () => {
     '1130 SW ST CHARLES ST',
     '311 N COURT AVE NW',
     '45 COUNTY ROAD 12',
+    'N7712 COUNTY ROAD B',
+    '12 N AVENUE C',
     '1400 E 3300 S',
     '5 CAMINO DEL RIO',
     '130 E MAIN',
@@ -134,9 +167,15 @@ describe('addresses', () => {
     ['RENO NEVADA 89501', 'RENO', 'NV', '89501'],
     ['RENONV89501', 'RENO', 'NV', '89501'],
     ['REN0 NV B95O1', 'RENO', 'NV', '89501'],
+    ['RENO NV 89 501', 'RENO', 'NV', '89501'],
+    ['5PARKS NV 89431', 'SPARKS', 'NV', '89431'],
     ['RENO NU 89501', 'RENO', 'NV', '89501'],
   ])('reads the locality %s', (line, sellerCity, sellerState, sellerZip) => {
     expect(parseAddress('12 ELM ST', line)).toMatchObject({ sellerCity, sellerState, sellerZip });
+  });
+
+  it('rejoins a box and its number', () => {
+    expect(parseAddress('RR 9 BOX', '17').sellerAddress1).toBe('RR 9 BOX 17');
   });
 
   it('omits a ZIP code of another state', () => {

@@ -47,7 +47,7 @@ function restoreLetters(text: string): string {
 /** Returns the owner's names, as printed, and address. Unmatched fields are undefined. */
 export function extractSeller(parties: TitleParty[], tokens: Token[]): TitleFields {
   const owner = findOwner(parties, tokens.find(isLabel)?.lineIndex ?? Infinity);
-  if (!owner) return {};
+  if (!owner || isLender(owner)) return {};
 
   const nameLines = listItems(owner, 'name').map(({ text }) => text);
   const [sellerName, coSellerName] = listOwnerNames(nameLines).map((name) =>

@@ -1,7 +1,6 @@
 import { getPartyLabelType, type PartyItem } from './listPartyItems';
 import { hasConnector, isBusinessName, isLenderName } from './partyNames';
 import { hasItem, isLender, listItems, type TitleParty } from './titleParty';
-import { isStateCode } from '../../usStates';
 import { findLowestCost } from '../collections';
 import { toLookupKey } from '../vocabulary/wordList';
 
@@ -36,12 +35,6 @@ function areCoOwners(first: PartyItem, second: PartyItem): boolean {
   );
 }
 
-/** True for a party that is printed on one line, as `NAME CITY TX`. */
-function endsWithState(text: string): boolean {
-  const words = text.split(' ');
-  return words.length > 3 && isStateCode(toLookupKey(words.at(-1) ?? ''));
-}
-
 function canAddName(party: TitleParty, item: PartyItem): boolean {
   const names = listItems(party, 'name');
   const previousName = names.at(-1);
@@ -49,7 +42,6 @@ function canAddName(party: TitleParty, item: PartyItem): boolean {
   if (!previousName) return true;
   if (item.blockIndex - previousName.blockIndex > MAX_CO_OWNER_BLOCK_GAP) return false;
   if (isLenderName(item.text) !== isLender(party)) return false;
-  if (party.role === 'previousOwner' && endsWithState(previousName.text)) return false;
   return party.role !== 'unlabeled' || areCoOwners(previousName, item);
 }
 

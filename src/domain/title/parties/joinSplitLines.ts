@@ -14,8 +14,12 @@ function isContinuation(previousRun: TokenRun, run: TokenRun): boolean {
   const isUnitNumber =
     /^\d{1,4}[A-Z]?$/.test(text) && lastKey.length > 2 && UNIT_DESIGNATORS.includes(lastKey);
   const isBoxNumber = lastKey === 'BOX' && /^\d+$/.test(text);
+  const isNameSuffix =
+    /^(?:LLC|INC|CORP|JR|III)\.?$/.test(text) &&
+    previousRun.length > 1 &&
+    !/\d/.test(joinTokenText(previousRun));
   const isGivenName = /^[A-Z'-]{2,},$/.test(joinTokenText(previousRun)) && /^[A-Z]{2}/.test(text);
-  return isZip || isStateAndZip || isUnitNumber || isBoxNumber || isGivenName;
+  return isZip || isStateAndZip || isUnitNumber || isBoxNumber || isNameSuffix || isGivenName;
 }
 
 /** Rejoins a name or address line that is printed in several cells, or that OCR split at a gap. */

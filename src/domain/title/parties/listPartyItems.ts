@@ -2,6 +2,7 @@ import { joinSplitLines } from './joinSplitLines';
 import { isNameLine, removeAnnotations } from './partyNames';
 import { splitAddressLine, type LinePart } from './splitAddressLine';
 import { splitNameColumns } from './splitNameColumns';
+import { isStateCode } from '../../usStates';
 import { groupAdjacent } from '../collections';
 import { groupWordRuns, joinTokenText, type TokenRun } from '../text/terms';
 import { isLabel, type Token } from '../text/tokenizeLines';
@@ -28,6 +29,11 @@ export function getPartyLabelType(item: Token | PartyItem | undefined): PartyLab
 /** Removes the mixed-case noise and label remnants around a name that is printed in capitals. */
 function removeMixedCaseWords(text: string): string {
   return text.replace(/\S*[a-z]{2}\S*|\b[A-Z]?[a-z]\b/g, '');
+}
+
+/** True for a city and state whose ZIP code lost a digit. Without it they resemble a name. */
+function isMisreadLocality(text: string): boolean {
+  return isStateCode(/ ([A-Z]{2}) \d{4}\b/.exec(text)?.[1] ?? '');
 }
 
 /** Lists the names in `text`, and the `NONE` that fills an empty lienholder cell. */
@@ -92,7 +98,7 @@ export function listPartyItems(tokens: Token[]): PartyItem[] {
     if (phraseType) return [{ type: phraseType, text: run[0].text }];
     return parts.flatMap(({ type, ...part }) => {
       if (type !== 'text') return [{ type, ...part }];
-      if (isOtherFieldValue(run, tokens)) return [];
+      if (isOtherFieldValue(run, tokens) || isMisreadLocality(part.text)) return [];
       const text = isPrintedInCapitals ? removeMixedCaseWords(part.text) : part.text;
       return listNameContents(text, hasMergedColumns(run, partyLabels));
     });

@@ -10,7 +10,7 @@ import {
 } from '../vocabulary/nameWords';
 import { toLookupKey } from '../vocabulary/wordList';
 
-const CONNECTOR = '\\(?(?:AND ?[/I]? ?OR|&/OR|AND|OR)\\)?';
+const CONNECTOR = '\\(?(?:AND ?[/I]? ?OR|&/OR|AN[DO]|OR)\\)?';
 const CONNECTOR_PATTERN = new RegExp(`(?:^| )${CONNECTOR}(?: |$)|AND/OR| ?[&/] ?`, 'i');
 const OUTER_CONNECTOR_PATTERN = new RegExp(`^(?:${CONNECTOR}|&) | (?:${CONNECTOR}|&)$`, 'gi');
 const ANNOTATION_PATTERNS = [
@@ -27,10 +27,15 @@ const ANNOTATION_PATTERNS = [
 ];
 /** A dealer's name can contain a lender's word: `EZ CREDIT AUTO SALES`. */
 const DEALER_NAME_PATTERN = / (?:SALES|MOTORS|CARS)(?:,? (?:LLC|INC|CO)\.?)?$/i;
+/** OCR noise is shorter than `AL LEE`. */
+const MIN_NAME_LENGTH = 5;
+const MIN_LONGEST_WORD_LENGTH = 3;
 /** A single word of this length is taken for a full name without its spaces. */
 const MIN_JOINED_NAME_LENGTH = 9;
 /** One word no longer than `ELIZABETH`, with or without a middle initial. */
 const GIVEN_NAME_PATTERN = /^[A-Z]{2,9}(?: [A-Z]\.?)?$/i;
+/** Matches `(OR)` and `(TRUSTEE)`, but not a label's `(S)`. */
+const REMARK_PATTERN = /\([^()]{2,}\)/g;
 const GENERATION_PATTERN = /,? (?:JR|SR|II|III|IV)\.?$/i;
 
 function listWordKeys(text: string): string[] {
@@ -75,11 +80,13 @@ export function isNameLine(text: string): boolean {
   if (MAKES_BY_CODE.has(key) || COLORS_BY_CODE.has(key) || findBodies(key)) return false;
 
   const wordKeys = listWordKeys(text);
-  const hasNumberOrSymbol = /[$%=#:()]|\d.*\d|\b\d\b/.test(text);
+  const hasNumberOrSymbol = /[$%=#:()]|\d.*\d|\b\d\b/.test(text.replace(REMARK_PATTERN, ''));
   const isPreprinted = wordKeys.some((word) => FORM_WORDS.has(word) || SENTENCE_WORDS.has(word));
-  if (hasNumberOrSymbol || isPreprinted || /^PO.OX$/.test(key)) return false;
+  const isPostOfficeBox = /^PO[B8]OX$/.test(key);
+  if (hasNumberOrSymbol || isPreprinted || isPostOfficeBox) return false;
   return wordKeys.length > 1
-    ? key.length > 4 && wordKeys.some((word) => word.length > 2)
+    ? key.length >= MIN_NAME_LENGTH &&
+        wordKeys.some((word) => word.length >= MIN_LONGEST_WORD_LENGTH)
     : key.length >= MIN_JOINED_NAME_LENGTH;
 }
 
@@ -92,13 +99,9 @@ function shareSurname(firstName: string, secondName: string): string[] {
     const surname = secondName.replace(GENERATION_PATTERN, '').split(' ').at(-1);
     return [`${firstName} ${surname}`, secondName];
   }
-  const [surname, ...otherWords] = firstName.split(' ');
-  if (
-    isSecondGiven &&
-    !isFirstGiven &&
-    otherWords.length > 0 &&
-    !sharesWord(firstName, secondName)
-  ) {
+  const isFirstFull = !isFirstGiven && firstName.includes(' ');
+  if (isFirstFull && isSecondGiven && !sharesWord(firstName, secondName)) {
+    const surname = /^.+?,|^\S+/.exec(firstName)?.[0];
     return [firstName, `${surname} ${secondName}`];
   }
   return [firstName, secondName];

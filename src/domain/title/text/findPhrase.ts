@@ -1,7 +1,7 @@
 import { distance } from 'fastest-levenshtein';
 
 import { AMBIGUOUS_LABELS, PHRASE_PATTERNS, type PhraseType } from '../vocabulary/phrases';
-import { splitWordList, toLookupKey } from '../vocabulary/wordList';
+import { splitWordList } from '../vocabulary/wordList';
 
 interface Phrase {
   key: string;
@@ -20,7 +20,6 @@ interface PhraseIndex {
 
 const CHARACTERS_PER_EDIT = 3.3;
 const MAX_EDIT_COUNT = 5;
-const MAX_RESEMBLING_EDIT_SHARE = 0.42;
 const MAX_LENGTH_DIFFERENCE = 2;
 const MAX_SHORT_LABEL_LENGTH = 5;
 const ENDING_PATTERN = /^(?:ID|NO|NR|TO|OF|OR|EE|YR|WT|NUM|NBR|WGT)$/;
@@ -107,14 +106,4 @@ export function findNearestPhrase(key: string): PhraseMatch | undefined {
     }
   }
   return bestMatch;
-}
-
-/** True when `text` can be a phrase that is too badly misread for `findNearestPhrase`. */
-export function resemblesPhrase(text: string): boolean {
-  const key = toLookupKey(text);
-  return [...getPhraseIndex().byKey.keys()].some(
-    (phraseKey) =>
-      Math.abs(phraseKey.length - key.length) <= MAX_LENGTH_DIFFERENCE &&
-      distance(key, phraseKey) <= MAX_RESEMBLING_EDIT_SHARE * key.length,
-  );
 }

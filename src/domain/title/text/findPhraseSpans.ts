@@ -14,6 +14,8 @@ interface Segmentation {
 
 const MAX_PHRASE_WORD_COUNT = 8;
 const MIN_CHARACTERS_PER_EDIT = 3;
+/** A segmentation scores 1 for each character in a phrase, less these penalties. */
+const PHRASE_PENALTY = 1;
 const EDIT_PENALTY = 1.6;
 const EMPTY_SEGMENTATION: Segmentation = { score: 0, spans: [] };
 
@@ -55,7 +57,8 @@ export function findPhraseSpans(words: string[], findPhrase: PhraseFinder): Span
     };
     for (const span of listLeadingSpans(words.slice(start), findPhrase)) {
       const rest = bestByStart.get(start + span.words.length) ?? EMPTY_SEGMENTATION;
-      const score = rest.score + span.match.key.length - 1 - EDIT_PENALTY * span.match.editCount;
+      const { key, editCount } = span.match;
+      const score = rest.score + key.length - PHRASE_PENALTY - EDIT_PENALTY * editCount;
       if (score > best.score) best = { score, spans: [span, ...rest.spans] };
     }
     bestByStart.set(start, best);

@@ -28,7 +28,8 @@ export function findUnlistedValue(
   const term = findLowestCost(
     page.terms.filter(canBeName),
     ({ tokens }) => measureLabelDistance(page, labelType, tokens[0]),
-    LABEL_DISTANCE.sameColumn,
+    // The model's cell is often blank, so its column can hold the next cell's value.
+    labelType === 'model' ? LABEL_DISTANCE.sameBlock : LABEL_DISTANCE.sameColumn,
   );
   return term && { value: capitalizeWords(term.text), term };
 }

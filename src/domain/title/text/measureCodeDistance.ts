@@ -9,10 +9,6 @@ import { isStateCode } from '../../usStates';
 
 const BONUS_BY_CODE_LENGTH = [0, 0, 0.75, 2, 2.5];
 const FULL_WORD_BONUS = 3;
-const STATE_CODE_PENALTY = 0.5;
-const NOISE_PENALTY = 3;
-/** Letters whose two cases differ only in size. */
-const CASE_AMBIGUOUS_LETTERS = /[ckopsuvwxz]/g;
 
 /** True for a previous state, such as `UT`, or a county, such as `ORANGE`, at its own label. */
 function isRegion(
@@ -33,13 +29,6 @@ export function measureCodeDistance(
   neighbors: (Term | undefined)[],
 ): number {
   if (isRegion(page, labelType, term)) return LABEL_DISTANCE.unrelated;
-
-  const text = term.text.replace(CASE_AMBIGUOUS_LETTERS, (letter) => letter.toUpperCase());
-  const isNoise = /^[a-z]/.test(text) || (term.key.length < 3 && /[a-z]/.test(text));
-  return (
-    measureFieldDistance(page, labelType, term, neighbors) -
-    (BONUS_BY_CODE_LENGTH[term.key.length] ?? FULL_WORD_BONUS) +
-    (isStateCode(term.key) ? STATE_CODE_PENALTY : 0) +
-    (isNoise ? NOISE_PENALTY : 0)
-  );
+  const bonus = BONUS_BY_CODE_LENGTH[term.key.length] ?? FULL_WORD_BONUS;
+  return measureFieldDistance(page, labelType, term, neighbors) - bonus;
 }

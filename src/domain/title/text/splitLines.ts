@@ -29,6 +29,7 @@ const REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
   [/\bMODEL(?=[3SXY]\b)/g, 'MODEL '],
   // A reading split at its thousands: `52, 310`, `52 310 MI`.
   [/((?:^| )\d{1,3})(?:, ?|\. | (?=\d{3} ?(?:MI|KM)(?:LES)?$))(\d{3})(?=$| ?(?:MI|KM))/, '$1,$2'],
+  [/^([1-9]\d\d?) (\d{3})$/, '$1,$2'],
   // A legend entry: `N-NOT ACTUAL`.
   [/(^| )(\w) ?([-=])(?=ACTUAL|NOT|EXEMPT|EXCEEDS|MILEAGE)/gi, '$1$2 $3 '],
   // Joined values: `52310MI`, `52310 KM/ACTUAL`, `2014FORD`, and any value beside a date.

@@ -29,6 +29,11 @@ const MAX_PHRASE_COUNT = 120;
 const DISTANCE_PER_COLUMN = 0.5;
 const DISTANCE_PER_FOLLOWING_CELL = 0.25;
 const DISTANCE_PER_PRECEDING_CELL = 0.5;
+/** In columns. The end of a value row that adjoins its labels is the more reliable. */
+const OUTER_END_PENALTY = 0.5;
+const MAX_PROBE_ROW_GAP = 3;
+/** Labels below their values are rare, so that one vote does not decide. */
+const MIN_LABEL_BELOW_MARGIN = 2;
 
 /** Values that are recognizable without a label, and so reveal on which side labels are. */
 const DIRECTION_PROBES: [LabelType, (token: Token) => boolean][] = [
@@ -42,10 +47,12 @@ function detectValueDirection(tokens: Token[]): 1 | -1 {
   const votes = DIRECTION_PROBES.map(([labelType, isValue]) => {
     const label = tokens.find(({ type }) => type === labelType);
     const value = tokens.find(isValue);
-    const isSameTable = label && value && Math.abs(value.rowIndex - label.rowIndex) <= 3;
+    const isSameTable =
+      label && value && Math.abs(value.rowIndex - label.rowIndex) <= MAX_PROBE_ROW_GAP;
     return isSameTable ? Math.sign(value.cellIndex - label.cellIndex) : 0;
   });
-  return votes.reduce((sum, vote) => sum + vote) <= -2 ? -1 : 1;
+  const labelBelowMargin = -votes.reduce((sum, vote) => sum + vote);
+  return labelBelowMargin >= MIN_LABEL_BELOW_MARGIN ? -1 : 1;
 }
 
 export function createTitlePage(tokens: Token[], partyTokens: Token[]): TitlePage {
@@ -77,13 +84,12 @@ export function getNextToken(page: TitlePage, token: Token): Token | undefined {
 function countColumnsBetween(label: Token, value: Token): number {
   const leftOffset = value.columnIndex - label.columnIndex;
   const rightOffset = leftOffset + label.columnCount - value.columnCount;
-  // The end of the value row that adjoins the labels is the more reliable.
   const [innerOffset, outerOffset] =
     value.rowIndex > label.rowIndex ? [leftOffset, rightOffset] : [rightOffset, leftOffset];
-  return Math.min(Math.abs(innerOffset), Math.abs(outerOffset) + 0.5);
+  return Math.min(Math.abs(innerOffset), Math.abs(outerOffset) + OUTER_END_PENALTY);
 }
 
-/** A value that OCR split from its label's block follows the row's intact blocks, which are skipped. */
+/** A value that OCR split from its label's block follows the row's pairs, which do not count. */
 function countCells(label: Token, value: Token): number {
   const isSplitBlock = value.cellIndex > label.cellIndex && !label.isPaired && !value.isPaired;
   return isSplitBlock
@@ -105,10 +111,9 @@ export function measureDistance(page: TitlePage, label: Token, value: Token): nu
 
   const distancePerCell = offset > 0 ? DISTANCE_PER_FOLLOWING_CELL : DISTANCE_PER_PRECEDING_CELL;
   const sequenceDistance = LABEL_DISTANCE.nearby + distancePerCell * countCells(label, value);
-  const hasOwnLabel =
-    value.isPaired && page.valueDirection === 1 && value.columnCount < label.columnCount;
-  if (hasOwnLabel || value.rowIndex !== label.rowIndex + page.valueDirection)
-    return sequenceDistance;
+  const hasOwnLabel = value.isPaired && page.valueDirection === 1;
+  const isNextRow = value.rowIndex === label.rowIndex + page.valueDirection;
+  if (hasOwnLabel || !isNextRow) return sequenceDistance;
 
   const columnDistance =
     LABEL_DISTANCE.sameColumn + DISTANCE_PER_COLUMN * countColumnsBetween(label, value);

@@ -1,3 +1,4 @@
+import { findExactPhrase } from './findPhrase';
 import { segmentLine, type Segment } from './segmentLine';
 import type { Line } from './splitLines';
 import { ODOMETER_STATUSES } from '../../deal/types';
@@ -32,6 +33,7 @@ export interface Token extends LineSegment {
 
 type Cell = NonEmptyArray<LineSegment>;
 
+const STREET_START_PATTERN = /^\d+ \w+|\bBOX \d/;
 const NON_LABEL_TYPES: Segment['type'][] = [
   'word',
   'heading',
@@ -59,30 +61,48 @@ function isLabelCell(cell: Cell, index: number, cells: Cell[]): boolean {
   const isLabelAt = (offset: number) => isLabel(cells[index + offset]?.[0]);
   if (isLabelAt(0)) return true;
   const isBetweenLabels = isLabelAt(-1) && isLabelAt(1) && (isLabelAt(-2) || isLabelAt(2));
-  const endsMixedCaseLabels = isLabelAt(-1) && isLabelAt(-2) && /[a-z]{2}/.test(cell[0].text);
-  return (isBetweenLabels || endsMixedCaseLabels) && cell.every(isAlphabeticWord);
+  return isBetweenLabels && cell.every(isAlphabeticWord);
 }
 
-function isPair(label: Cell | undefined, value: Cell | undefined): boolean {
-  if (!label || !value) return false;
-  return isLabel(label[0]) && !isLabel(value[0]) && label[0].blockIndex === value[0].blockIndex;
+/** True when the cell at `index` is a single label whose block continues with a value. */
+function startsPair(cells: Cell[], index: number): boolean {
+  const [previous, label, value] = [-1, 0, 1].map((offset) => cells[index + offset]?.[0]);
+  const isLabelList = isLabel(previous) && previous?.blockIndex === label?.blockIndex;
+  return (
+    isLabel(label) && !isLabelList && !isLabel(value) && value?.blockIndex === label?.blockIndex
+  );
+}
+
+/** Between the owner's label and a street, `JOHN TURNER` is a name, not a misread `JOINT OWNER`. */
+function segmentLines(lines: Line[]): (Line & { segments: Segment[] })[] {
+  const segmentedLines = lines.map((line) => ({ ...line, segments: segmentLine(line.words) }));
+  return segmentedLines.map((line, index) => {
+    const isOwnerName =
+      segmentedLines[index - 1]?.segments.at(-1)?.type === 'owner' &&
+      STREET_START_PATTERN.test(lines[index + 1]?.words.join(' ') ?? '') &&
+      line.segments.length === 1 &&
+      !findExactPhrase(toLookupKey(line.words.join('')));
+    if (!isOwnerName) return line;
+    return { ...line, segments: line.words.map((text) => ({ type: 'word', text })) };
+  });
 }
 
 export function tokenizeLines(lines: Line[]): Token[] {
-  const segments = lines.flatMap(({ words, blockIndex }, lineIndex) =>
-    segmentLine(words).map(({ type, text }, index, lineSegments) => ({
-      type,
-      text,
-      key: toLookupKey(text),
-      lineIndex,
-      blockIndex,
-      isWholeLine: lineSegments.length === 1,
-      followsLabel: isLabel(lineSegments[index - 1]),
-    })),
+  const segments = segmentLines(lines).flatMap(
+    ({ segments: lineSegments, blockIndex }, lineIndex) =>
+      lineSegments.map(({ type, text }, index) => ({
+        type,
+        text,
+        key: toLookupKey(text),
+        lineIndex,
+        blockIndex,
+        isWholeLine: lineSegments.length === 1,
+        followsLabel: isLabel(lineSegments[index - 1]),
+      })),
   );
   let unpairedCellCount = 0;
   const cells = groupAdjacent(segments, isSameCell).map((cell, cellIndex, allCells) => {
-    const isPaired = isPair(cell, allCells[cellIndex + 1]) || isPair(allCells[cellIndex - 1], cell);
+    const isPaired = startsPair(allCells, cellIndex) || startsPair(allCells, cellIndex - 1);
     if (!isPaired) unpairedCellCount++;
     const isLabelRow = isLabelCell(cell, cellIndex, allCells);
     return { cell, isLabelRow, sequence: { cellIndex, isPaired, unpairedCellCount } };

@@ -12,7 +12,7 @@ export const COLORS_BY_CODE = indexNamesByCode({
   Camouflage: 'CAMO',
   Champagne: '',
   Charcoal: '',
-  Chrome: 'COM',
+  Chrome: '',
   Copper: 'CPR',
   Cream: 'CRM',
   'Dark Blue': 'DBL DKBL DKBLU DKBLUE',
