@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { KeyValueStore } from '../../adapters/keyValueStore';
 import type { CachedEntitlement, Entitlement } from '../../domain/billing/entitlement';
@@ -7,8 +7,8 @@ const ENTITLEMENT_KEY = 'billing.entitlement';
 
 const cachedEntitlementSchema = z.object({
   isPro: z.boolean(),
-  expiresAt: z.iso.datetime().nullable(),
-  checkedAt: z.iso.datetime(),
+  expiresAt: z.string().datetime().nullable(),
+  checkedAt: z.string().datetime(),
 });
 
 export async function readCachedEntitlement(
