@@ -3,6 +3,7 @@ import { PdfPages } from '../components/preview/PdfPages';
 import {
   Button,
   Columns,
+  HeaderButton,
   IconTile,
   LoadingView,
   MessageView,
@@ -27,7 +28,7 @@ export function PdfPreviewScreen() {
   const header = (
     <ScreenHeader
       title={t.preview.title}
-      trailing={<Button label={t.common.done} variant="text" isCompact onPress={navigateHome} />}
+      trailing={<HeaderButton label={t.common.done} onPress={navigateHome} />}
     />
   );
 

@@ -5,7 +5,7 @@ import { EDITOR_STEPS, type EditorStep } from '../../hooks/navigation';
 import { useColors } from '../../hooks/useColors';
 import { useTranslations } from '../../hooks/useTranslations';
 import { radius, spacing } from '../../theme/spacing';
-import { Button, ScreenHeader } from '../ui';
+import { HeaderButton, ScreenHeader } from '../ui';
 
 export function EditorHeader({ step, title }: { step: EditorStep; title: string }) {
   const t = useTranslations();
@@ -20,11 +20,7 @@ export function EditorHeader({ step, title }: { step: EditorStep; title: string 
         title={title}
         leading={isFirstStep ? 'close' : 'back'}
         onLeadingPress={openPreviousStep}
-        trailing={
-          !isFirstStep && (
-            <Button label={t.common.close} variant="text" isCompact onPress={closeEditor} />
-          )
-        }
+        trailing={!isFirstStep && <HeaderButton label={t.common.close} onPress={closeEditor} />}
       />
       <View
         accessible

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useTranslations } from '../../hooks/useTranslations';
 import { spacing } from '../../theme/spacing';
-import { Icon, Text } from '../ui';
+import { IconText } from '../ui';
 
 const BENEFITS = [
   { id: 'unlimited', icon: 'infinite-outline' },
@@ -15,12 +15,7 @@ export function BenefitList() {
   return (
     <View style={styles.list}>
       {BENEFITS.map(({ id, icon }) => (
-        <View key={id} style={styles.row}>
-          <Icon name={icon} color="onPrimaryContainer" />
-          <Text variant="detail" color="onSurfaceVariant" style={styles.label}>
-            {t.paywall.benefits[id]}
-          </Text>
-        </View>
+        <IconText key={id} icon={icon} text={t.paywall.benefits[id]} />
       ))}
     </View>
   );
@@ -28,6 +23,4 @@ export function BenefitList() {
 
 const styles = StyleSheet.create({
   list: { gap: spacing.md, padding: spacing.sm },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  label: { flex: 1 },
 });

@@ -8,16 +8,23 @@ import type { TextVariant } from '../../theme/typography';
 interface DetailRowProps {
   label: string;
   value: string;
+  labelVariant?: TextVariant;
   valueVariant?: TextVariant;
   valueColor?: ColorName;
 }
 
 /** A label and its value. Renders nothing when `value` is empty. */
-export function DetailRow({ label, value, valueVariant = 'value', valueColor }: DetailRowProps) {
+export function DetailRow({
+  label,
+  value,
+  labelVariant = 'detail',
+  valueVariant = 'value',
+  valueColor,
+}: DetailRowProps) {
   if (value === '') return null;
   return (
     <View accessible style={styles.row}>
-      <Text variant="detail" color="onSurfaceVariant">
+      <Text variant={labelVariant} color="onSurfaceVariant">
         {label}
       </Text>
       <Text variant={valueVariant} color={valueColor} style={styles.value}>

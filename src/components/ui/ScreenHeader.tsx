@@ -3,10 +3,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 import { navigateBack } from '../../hooks/navigation';
 import { useTranslations } from '../../hooks/useTranslations';
-import { spacing } from '../../theme/spacing';
+import { MIN_TOUCH_TARGET, spacing } from '../../theme/spacing';
 
+/** Equal sides center the title. */
+const SIDE_WIDTH = 72;
+const MAX_FONT_SCALE = 1.2;
 const LEADING_ICONS = { back: 'chevron-back', close: 'close' } as const;
 
 interface ScreenHeaderProps {
@@ -39,7 +43,7 @@ export function ScreenHeader({
           role="heading"
           variant="title"
           align="center"
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={styles.title}
         >
           {title}
@@ -50,6 +54,17 @@ export function ScreenHeader({
   );
 }
 
+/** A one-word action for `trailing`. */
+export function HeaderButton({ label, onPress }: { label: string; onPress: () => void }) {
+  return (
+    <Touchable onPress={onPress} style={styles.button}>
+      <Text variant="bodyStrong" color="onPrimaryContainer" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
 const styles = StyleSheet.create({
   header: {
     minHeight: 52,
@@ -57,7 +72,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: spacing.xs,
   },
-  side: { flexGrow: 1, minWidth: 68, flexDirection: 'row' },
+  side: { flexGrow: 1, flexBasis: SIDE_WIDTH, flexDirection: 'row' },
   trailing: { justifyContent: 'flex-end' },
   title: { flexShrink: 1 },
+  button: { minHeight: MIN_TOUCH_TARGET, justifyContent: 'center', paddingRight: spacing.md },
 });

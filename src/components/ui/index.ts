@@ -19,7 +19,7 @@ export { Notice } from './Notice';
 export { QueryFallback } from './QueryFallback';
 export { Screen } from './Screen';
 export { ScreenFooter } from './ScreenFooter';
-export { ScreenHeader } from './ScreenHeader';
+export { HeaderButton, ScreenHeader } from './ScreenHeader';
 export { ScrollScreen } from './ScrollScreen';
 export { SectionHeader } from './SectionHeader';
 export { SelectField, type SelectFieldProps, type SelectOption } from './SelectField';
