@@ -4,6 +4,9 @@ import { Platform, StyleSheet } from 'react-native';
 
 import { formatIsoDate, parseIsoDate } from '../domain/calendarDate';
 
+/** The year must have four digits. This is also the default limit of Android's dialog. */
+const MIN_DATE = parseIsoDate('1900-01-01');
+
 /** The system's date picker, which is open while the component is mounted. */
 export interface DatePickerProps {
   /** Local calendar date, `YYYY-MM-DD`. */
@@ -47,6 +50,7 @@ function IosDatePicker(props: DatePickerProps) {
       mode="date"
       display="inline"
       value={parseIsoDate(props.isoDate)}
+      minimumDate={MIN_DATE}
       locale={props.locale}
       themeVariant={props.colorScheme}
       accentColor={props.accentColor}

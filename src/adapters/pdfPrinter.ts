@@ -7,7 +7,7 @@ export interface PdfPrinter {
    * `html` is a complete document, with a `head` element and no `@page` margin.
    */
   renderPdf(html: string, marginPoints: number): Promise<string>;
-  /** Opens the system print dialog. Cancelling it is not an error. */
+  /** Opens the system print dialog. Canceling it is not an error. */
   printPdf(uri: string): Promise<void>;
 }
 

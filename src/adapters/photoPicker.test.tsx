@@ -34,7 +34,7 @@ describe('choosePhoto', () => {
   it('reports that the user closed the library', async () => {
     imagePicker.launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
 
-    expect(await devicePhotoPicker.choosePhoto()).toEqual({ kind: 'cancelled' });
+    expect(await devicePhotoPicker.choosePhoto()).toEqual({ kind: 'canceled' });
   });
 });
 

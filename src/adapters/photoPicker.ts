@@ -8,7 +8,7 @@ import {
 } from 'expo-image-picker';
 
 export type PhotoPickResult =
-  { kind: 'picked'; uri: string } | { kind: 'cancelled' } | { kind: 'permissionDenied' };
+  { kind: 'picked'; uri: string } | { kind: 'canceled' } | { kind: 'permissionDenied' };
 
 /** A picked `uri` is a copy in the cache, which the caller deletes. */
 export interface PhotoPicker {
@@ -22,7 +22,7 @@ const PICKER_OPTIONS: ImagePickerOptions = { mediaTypes: ['images'], quality: 1 
 
 function convertPickerResult(result: ImagePickerResult): PhotoPickResult {
   const asset = result.assets?.[0];
-  return asset ? { kind: 'picked', uri: asset.uri } : { kind: 'cancelled' };
+  return asset ? { kind: 'picked', uri: asset.uri } : { kind: 'canceled' };
 }
 
 export const devicePhotoPicker: PhotoPicker = {

@@ -78,7 +78,7 @@ it('opens the title photo from Review', async () => {
 
 it('stays on Scan and stores nothing when the picker is canceled', async () => {
   const dependencies = await renderApp();
-  jest.spyOn(dependencies.photoPicker, 'choosePhoto').mockResolvedValue({ kind: 'cancelled' });
+  jest.spyOn(dependencies.photoPicker, 'choosePhoto').mockResolvedValue({ kind: 'canceled' });
 
   await scanTitlePhoto();
 

@@ -2,6 +2,7 @@
 import { z } from 'zod/v3';
 
 import { FORMAT_NAME, FORMAT_VERSION, type BackupManifest } from './backupFormat';
+import { isValidDealId } from '../deal/dealFiles';
 import {
   DEAL_STATUSES,
   FIELD_SOURCES,
@@ -20,7 +21,7 @@ import { STATE_CODES } from '../usStates';
 // Text has no length or format rule, because a draft stores whatever was typed.
 // An object whose keys become SQL column names is strict.
 
-const dealIdSchema = z.string().regex(/^[\w-]{1,64}$/);
+const dealIdSchema = z.string().refine(isValidDealId, 'Expected a deal id');
 /** The fixed precision makes timestamps comparable as text. */
 const timestampSchema = z.string().datetime({ precision: 3 });
 const stateSchema = z.enum(['', ...STATE_CODES]);
