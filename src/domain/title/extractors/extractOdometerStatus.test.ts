@@ -52,6 +52,8 @@ it.each([
     'options without their checkboxes',
     [READING, 'EXCEEDS MECHANICAL LIMITS', 'NOT ACTUAL MILEAGE'],
   ],
+  ['an option beside one with a checkbox', [READING, '☐ ACTUAL MILEAGE', 'NOT ACTUAL MILEAGE']],
+  ['an unlabeled option in mixed case without a reading', ['Exempt']],
   ['the assignment form', [READING, 'ASSIGNMENT OF TITLE', 'NOT ACTUAL MILEAGE']],
   ['a tax exemption', [READING, 'SALES TAX: EXEMPT']],
   ['the code E without a legend', [`${READING} E`]],

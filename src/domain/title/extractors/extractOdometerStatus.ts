@@ -19,6 +19,7 @@ const STATUSES_BY_COMMON_CODE: Partial<Record<string, OdometerStatus>> = {
   NAM: 'not_actual',
 };
 const MARKER_PATTERN = /^(?:(\S{1,2}) |(\w?)[-=.]|(\w)(?=ACTUAL|NOT|EXEMPT|EXCEEDS|MILEAGE))/;
+const LEGEND_CODE_PATTERN = /^\w ?[-=.]/;
 const STATUS_WORD_PATTERN = /ACTUAL|EXCEEDS|MECHANICAL/;
 const MAX_CODE_LENGTH = 3;
 const MAX_CELL_DISTANCE = 40;
@@ -44,7 +45,7 @@ function isCodedValue(page: TitlePage, phrase: Token): boolean {
     .filter((token) => getStatus(token) || /^[-=]$/.test(token.text))
     .filter((token) => countLinesBetween(token, phrase) <= MAX_LEGEND_LINE_GAP);
   return (
-    /^\w ?[-=]/.test(phrase.text) &&
+    LEGEND_CODE_PATTERN.test(phrase.text) &&
     nearbyEntries.length === 1 &&
     measureLabelDistance(page, 'odometerStatus', phrase) <= LABEL_DISTANCE.sameColumn
   );
@@ -72,11 +73,11 @@ function followsNegation(page: TitlePage, phrase: Token): boolean {
   return page.tokens[page.tokens.indexOf(phrase) - 1]?.key === 'NOT';
 }
 
-/** True when `phrase` is one of a list of different statuses, whose checkboxes OCR dropped. */
+/** True when a different status without a legend's code adjoins `phrase`, as checkbox options do. */
 function isListedOption(phrase: Token, phrases: Token[]): boolean {
-  return phrases.some(
-    (other) => other.type !== phrase.type && countLinesBetween(other, phrase) <= 1,
-  );
+  return phrases
+    .filter((other) => other.type !== phrase.type && !LEGEND_CODE_PATTERN.test(other.text))
+    .some((other) => countLinesBetween(other, phrase) <= 1);
 }
 
 function isTaxExemption(page: TitlePage, phrase: Token): boolean {
@@ -96,8 +97,16 @@ function listStatusPhrases(page: TitlePage): Token[] {
 /** Lists the statuses that are printed for this vehicle, not preprinted on the form. */
 export function listStatusValues(page: TitlePage): Token[] {
   return listStatusPhrases(page)
-    .filter((phrase) => !isBoilerplate(page, phrase) && !followsNegation(page, phrase))
-    .filter((phrase, _, phrases) => !isListedOption(phrase, phrases));
+    .filter((phrase, _, phrases) => !isListedOption(phrase, phrases))
+    .filter((phrase) => !isBoilerplate(page, phrase) && !followsNegation(page, phrase));
+}
+
+function isUppercaseOrLabeled(page: TitlePage, phrase: Token): boolean {
+  const labelDistance = Math.min(
+    measureLabelDistance(page, 'odometer', phrase),
+    measureLabelDistance(page, 'odometerStatus', phrase),
+  );
+  return !/[a-z]{2}/.test(phrase.text) || labelDistance <= LABEL_DISTANCE.sameRow;
 }
 
 function findPrintedStatus(page: TitlePage, reading: Token | undefined): Token | undefined {
@@ -108,10 +117,8 @@ function findPrintedStatus(page: TitlePage, reading: Token | undefined): Token |
 
   const values = listStatusValues(page);
   if (!reading) {
-    const isUppercaseOrLabeled = (phrase: Token) =>
-      !/[a-z]/.test(phrase.text) ||
-      measureLabelDistance(page, 'odometerStatus', phrase) <= LABEL_DISTANCE.sameRow;
-    return values.find(({ type }) => type === 'exempt') ?? values.find(isUppercaseOrLabeled);
+    const credibleValues = values.filter((phrase) => isUppercaseOrLabeled(page, phrase));
+    return credibleValues.find(({ type }) => type === 'exempt') ?? credibleValues[0];
   }
 
   const anchors = [reading, ...page.phrases.filter(({ type }) => type === 'odometerStatus')];
