@@ -90,7 +90,7 @@ function ratePlate({ key }: Term): number {
 const SHAPE_RATERS: Partial<Record<Token['type'], (term: Term) => number>> = {
   vin: rateVin,
   odometer: rateReading,
-  odometerStatus: (term) => rateReading(term) + SHAPE_COST.unlikely,
+  odometerStatus: (term) => rateReading(term) + SHAPE_COST.unusual,
   weight: rateWeight,
   amount: rateAmount,
   titleNumber: rateIdentifier,

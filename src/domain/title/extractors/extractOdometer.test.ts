@@ -22,6 +22,7 @@ it.each([
   ['a seven-digit identifier', ['ODOMETER', '5122486']],
   ['a number in a sentence', ['ODOMETER', 'THE BUYER MUST APPLY WITHIN 30 DAYS']],
   ['a two-digit number away from the label', ['ODOMETER', 'GAS', 'CLASS', '21']],
+  ["a list's numbering", ['ODOMETER READING', '1.']],
   ['a fee', ['ODOMETER', 'FEE', '$168.00']],
   ['another cell when the odometer is exempt', ['AXLES', 'ODOMETER', '2', 'EXEMPT', '3540']],
 ])('ignores %s', (_, textBlocks) => {

@@ -50,11 +50,13 @@ function isDisplacedByExemption(page: TitlePage, term: Term): boolean {
   );
 }
 
-/** True for a short number away from the label, when another number can as well be the reading. */
+/** True for a short number that can be a list's numbering, a count or another cell's value. */
 function isAmbiguous(page: TitlePage, term: Term, unassigned: Term[]): boolean {
   if (term.key.length >= MIN_DISTINCTIVE_DIGIT_COUNT) return false;
-  if (measureLabelDistance(page, 'odometer', term.tokens[0]) < LABEL_DISTANCE.nearby) return false;
-  return term.key.length <= MAX_COUNT_DIGIT_COUNT || unassigned.some(isTypicalReading);
+  const isAtLabel = measureLabelDistance(page, 'odometer', term.tokens[0]) < LABEL_DISTANCE.nearby;
+  if (term.key.length > MAX_COUNT_DIGIT_COUNT)
+    return !isAtLabel && unassigned.some(isTypicalReading);
+  return !isAtLabel || !term.isIsolated || term.text.endsWith('.');
 }
 
 /** Where the label is illegible, accepts the only unexplained number with a reading's shape. */

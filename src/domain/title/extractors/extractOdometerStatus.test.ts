@@ -39,6 +39,7 @@ it.each([
   ['a legend entry for another code than the printed one', [`${READING} B`, 'Actual Mileage']],
   ['a sentence about an exempt title', [READING, 'IF PREVIOUS STATE WAS TITLE EXEMPT,']],
   ['a sentence that starts with a status', [READING, 'Exempt - Model year over 20 years old.']],
+  ['the start of a truncated sentence', [READING, 'Exempt - Model year over 20']],
   ['ACTUAL that OCR split from its NOT', [READING, 'NOT', 'ACTUAL MILEAGE']],
   ['a checkbox sentence', [READING, 'Odometer reading is not the actual mileage.']],
   ['a checkbox sentence in capitals', [READING, 'ODOMETER READING IS NOT THE ACTUAL MILEAGE']],

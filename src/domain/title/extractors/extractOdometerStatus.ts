@@ -53,9 +53,11 @@ function isCodedValue(page: TitlePage, phrase: Token): boolean {
 
 /** True when the line of `phrase` names a second status, legibly or not, or is a sentence. */
 function isInBoilerplateLine(page: TitlePage, phrase: Token): boolean {
+  const isSentenceWord = ({ key, text, cellIndex }: Token) =>
+    SENTENCE_WORDS.has(key) || (cellIndex > phrase.cellIndex && /^[a-z]{4}/.test(text));
   return page.tokens
     .filter(({ lineIndex, type }) => lineIndex === phrase.lineIndex && type !== phrase.type)
-    .some(({ key }) => STATUS_WORD_PATTERN.test(key) || SENTENCE_WORDS.has(key));
+    .some((token) => STATUS_WORD_PATTERN.test(token.key) || isSentenceWord(token));
 }
 
 /** True for a legend entry, a checkbox option, a sentence's end or part of the assignment form. */
@@ -73,7 +75,7 @@ function followsNegation(page: TitlePage, phrase: Token): boolean {
   return page.tokens[page.tokens.indexOf(phrase) - 1]?.key === 'NOT';
 }
 
-/** True when a different status without a legend's code adjoins `phrase`, as checkbox options do. */
+/** True when a different status without a legend's code adjoins `phrase`, as options do. */
 function isListedOption(phrase: Token, phrases: Token[]): boolean {
   return phrases
     .filter((other) => other.type !== phrase.type && !LEGEND_CODE_PATTERN.test(other.text))
@@ -136,7 +138,7 @@ function findReadingCode(page: TitlePage, reading: Token): string | undefined {
   return [reading.key.replace(/\d/g, ''), nextKey].find((key) => /^[ABCEN]$/.test(key));
 }
 
-/** Lists the cells that can hold a code: the one after `reading` and the one at the status label. */
+/** Lists the cells that can hold a code: after `reading`, and at the status label. */
 function listCellCodes(page: TitlePage, reading: Token): string[] {
   const nextKey = getNextToken(page, reading)?.key ?? '';
   const labeledCode = page.tokens.find(

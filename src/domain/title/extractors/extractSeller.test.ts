@@ -34,6 +34,10 @@ describe('choosing the owner', () => {
       zipColumns(ownerColumn, ['F-FLOOD', 'S-SALVAGE', 'T-TAXI', 'L = LEMON']).flat(),
     ],
     ['before its label', [OWNER.join('\n'), 'OWNER', 'LIENHOLDER', LENDER.join('\n')]],
+    [
+      'after a lienholder label that mentions the owner',
+      ['LIENHOLDER(S) (OR OWNER(S) IF NO LIEN)', ...OTHER_PERSON, ...ownerColumn],
+    ],
     ['without a label', [...LENDER, ...OWNER]],
     ['on one line', [`OWNER: ${OWNER.join(', ')}`]],
     [
@@ -66,6 +70,12 @@ describe('choosing the owner', () => {
 
   it('never takes a lender that follows an illegible owner', () => {
     expect(parseTitleText(['OWNER', ...LENDER])).toStrictEqual({});
+  });
+
+  it("does not take a business in the lienholder's column for a co-owner", () => {
+    const textBlocks = ['OWNER', 'LIENHOLDER', 'JANE DOE', 'ACME BUSINESS SERVICES LLC'];
+
+    expect(parseTitleText(textBlocks)).toStrictEqual({ sellerName: 'JANE DOE' });
   });
 
   it('never takes an unlabeled lender', () => {
@@ -120,6 +130,12 @@ describe('names', () => {
     ['reads a name that resembles a label', ['JOHN TURNER', '12 ELM ST'], 'JOHN TURNER'],
     ['restores a letter that was read as a digit', ['JANE PR1CE'], 'JANE PRICE'],
     ['rejoins a business suffix', ['B & K MOTORS', 'LLC'], 'B & K MOTORS LLC'],
+    [
+      'skips a misread label above a name with a comma',
+      ['MILEAF STAILS', 'DOE, JANE'],
+      'DOE, JANE',
+    ],
+    ['keeps a name above a line that ends in OR', ['JANE DOE', 'FLOOD OR'], 'JANE DOE'],
     ['skips a misread label above co-owners', ['HAI TO', 'JANE DOE AND JOHN ROE'], 'JANE DOE'],
   ])('%s', (_, lines, expected) => {
     expect(parseTitleText(['OWNER', ...lines]).sellerName).toBe(expected);

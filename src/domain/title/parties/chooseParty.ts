@@ -75,11 +75,14 @@ function isUnlikelyName(
   const names = listItems(party, 'name');
   if (isLenderName(item.text)) return party.role === 'owner';
   if (names.length > 0) {
-    return names.some((name) => isBusinessName(name.text) || isSameText(name, item));
+    return (
+      isBusinessName(item.text) ||
+      names.some((name) => isBusinessName(name.text) || isSameText(name, item))
+    );
   }
-  if (party.role !== 'lienholder') return false;
+  if (party.role !== 'lienholder' || isBusinessName(item.text)) return false;
   // Without a lien, some titles repeat the owner in the legal owner's column.
-  return nextItem?.type !== 'name' || !(isSameText(item, nextItem) || isBusinessName(item.text));
+  return nextItem?.type !== 'name' || !isSameText(item, nextItem);
 }
 
 function isSameText(first: PartyItem, second: PartyItem): boolean {

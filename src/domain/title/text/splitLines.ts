@@ -20,6 +20,8 @@ const REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
   [/\b(title|document|control|vin|plate) ?#/gi, '$1 NO '],
   // The state in `PREV AL TITLE NO` would leave `TITLE NO` as the label.
   [/\b(prev\.?|previous|prior) [a-z]{1,2} (?=title)/gi, '$1 '],
+  // The remark in `LIENHOLDER (OR OWNER IF NO LIEN)` would be a second label.
+  [/\(or owner(?:[^()]|\(s\))*\)?/gi, ''],
   [/ ?(:|,(?!\d{3}(?!\d))) ?/g, '$1 '],
   // A label joined to its value: `MakeFORD`, `COLORRED`, `YEAR2014`.
   [/([a-z]{3}\.?|\bN[Oo]\.)(?=[A-Z]{2}|[A-Z]?\d\d)/g, '$1 '],

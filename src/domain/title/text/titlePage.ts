@@ -29,8 +29,8 @@ const MAX_PHRASE_COUNT = 120;
 const DISTANCE_PER_COLUMN = 0.5;
 const DISTANCE_PER_FOLLOWING_CELL = 0.25;
 const DISTANCE_PER_PRECEDING_CELL = 0.5;
-/** In columns. The end of a value row that adjoins its labels is the more reliable. */
-const OUTER_END_PENALTY = 0.5;
+/** In columns. The cells that follow a row in reading order can extend its right end. */
+const RIGHT_END_PENALTY = 0.5;
 const MAX_PROBE_ROW_GAP = 3;
 /** Labels below their values are rare, so that one vote does not decide. */
 const MIN_LABEL_BELOW_MARGIN = 2;
@@ -84,9 +84,7 @@ export function getNextToken(page: TitlePage, token: Token): Token | undefined {
 function countColumnsBetween(label: Token, value: Token): number {
   const leftOffset = value.columnIndex - label.columnIndex;
   const rightOffset = leftOffset + label.columnCount - value.columnCount;
-  const [innerOffset, outerOffset] =
-    value.rowIndex > label.rowIndex ? [leftOffset, rightOffset] : [rightOffset, leftOffset];
-  return Math.min(Math.abs(innerOffset), Math.abs(outerOffset) + OUTER_END_PENALTY);
+  return Math.min(Math.abs(leftOffset), Math.abs(rightOffset) + RIGHT_END_PENALTY);
 }
 
 /** A value that OCR split from its label's block follows the row's pairs, which do not count. */
