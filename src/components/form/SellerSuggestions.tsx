@@ -33,7 +33,7 @@ export function OtherSellerNotice() {
   const profile = useSellerProfile().data;
   const editForm = useDealEditor((state) => state.editForm);
   const isShown = useDealEditor(({ form }) => profile && hasOtherSeller(form, profile));
-  if (!profile || !isShown || getPartyName(profile) === '') return null;
+  if (!profile || !isShown) return null;
   return (
     <Notice tone="info" message={t.review.otherSeller(getPartyName(profile))}>
       <Button

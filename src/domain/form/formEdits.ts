@@ -51,6 +51,12 @@ export function setFieldValues(
   return editedForm;
 }
 
+/** Moves a sale date that the user did not choose to `today`, for a draft that is resumed later. */
+export function applyDefaultSaleDate(form: DealForm, today: string): DealForm {
+  if (form.fieldSources.saleDate === 'manual' || form.values.saleDate === today) return form;
+  return { ...form, values: { ...form.values, saleDate: today } };
+}
+
 export type SecondPartyRole = 'coSeller' | 'coBuyer';
 
 /** Adds a second party at the first party's address, which co-owners usually share. */

@@ -1,5 +1,5 @@
-import { buildEmptyForm, buildParty } from '../../../test/builders';
 import { canFillFromProfile, fillFromProfile, hasOtherSeller } from './profileEdits';
+import { buildEmptyForm, buildParty } from '../../../test/builders';
 
 const PROFILE = {
   ...buildParty({ name: 'Dana Whitlock', address1: '1420 Alder Row', address2: 'Apt 4' }),
@@ -32,4 +32,8 @@ it.each([
   ['THOMAS WHITLOCK', true],
 ])('for the seller %j, hasOtherSeller is %s', (name, expected) => {
   expect(hasOtherSeller(buildEmptyForm({ 'seller.name': name }), PROFILE)).toBe(expected);
+});
+
+it("does not offer to fill another person's fields", () => {
+  expect(canFillFromProfile(buildEmptyForm({ 'seller.name': 'THOMAS MINH' }), PROFILE)).toBe(false);
 });

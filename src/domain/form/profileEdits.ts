@@ -27,7 +27,9 @@ function getMissingSellerValues({ values }: DealForm, profile: SellerProfile): P
   return missingValues;
 }
 
+/** False for another seller, who must not get the profile's address, license or business. */
 export function canFillFromProfile(form: DealForm, profile: SellerProfile): boolean {
+  if (hasOtherSeller(form, profile)) return false;
   return Object.keys(getMissingSellerValues(form, profile)).length > 0;
 }
 
@@ -41,6 +43,7 @@ export function hasOtherSeller(form: DealForm, profile: SellerProfile): boolean 
   const sellerName = getPartyName(parseFormParty(form.values, 'seller'));
   return (
     sellerName !== '' &&
+    getPartyName(profile) !== '' &&
     !hasSameWords(sellerName, profile.name) &&
     !hasSameWords(sellerName, profile.businessName)
   );

@@ -1,6 +1,6 @@
+import { applyLicenseScan, applyTitleScan } from './scanEdits';
 import { buildEmptyForm, buildForm } from '../../../test/builders';
 import type { TitleFields } from '../title/titleFields';
-import { applyLicenseScan, applyTitleScan } from './scanEdits';
 
 function applyFields(fields: TitleFields, form = buildEmptyForm()) {
   return applyTitleScan(form, { fields, isVinRepaired: false });
@@ -21,6 +21,29 @@ describe('applyTitleScan', () => {
 
   it('clears what an earlier scan filled', () => {
     expect(applyFields({ make: 'Ford' }, applyFields({ color: 'Silver' })).values.color).toBe('');
+  });
+
+  it("keeps nothing typed for another vehicle's title", () => {
+    const typedForm = buildForm({
+      vin: '1HGCM82633A004352',
+      odometer: '248220',
+      titleBrand: 'salvage',
+    });
+
+    const form = applyFields({ vin: '2T2BK1BA3CC197637', odometer: 104_710 }, typedForm);
+
+    expect(form.values).toMatchObject({
+      vin: '2T2BK1BA3CC197637',
+      make: 'Lexus',
+      odometer: '104,710',
+      titleBrand: '',
+    });
+  });
+
+  it('keeps a typed VIN that the scan misreads', () => {
+    const form = applyFields({ vin: '1HGCM82633A004852' }, buildForm({ vin: '1HGCM82633A004352' }));
+
+    expect(form.values.vin).toBe('1HGCM82633A004352');
   });
 
   it('does not mark a default as scanned', () => {

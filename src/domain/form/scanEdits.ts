@@ -1,10 +1,14 @@
-import { addSecondParty, setFieldValues } from './formEdits';
+import { distance } from 'fastest-levenshtein';
+
+import { getPartyValues } from './formConversion';
+import { addSecondParty, removeSecondParty, setFieldValues } from './formEdits';
 import { STEP_FIELDS, type DealForm, type FormValues } from './formFields';
 import { isBusinessName } from '../deal/party';
 import type { PartyRole } from '../deal/types';
 import type { LicenseFields } from '../license/parseLicenseBarcode';
 import { formatInteger } from '../text';
 import type { TitleAnalysis, TitleFields } from '../title/titleFields';
+import { isStandardVin, normalizeVin } from '../vin/vinFormat';
 
 /** Includes the unmatched fields, so that a second scan clears what the first one filled. */
 function getScannedValues(fields: TitleFields): Partial<FormValues> {
@@ -31,8 +35,37 @@ function getScannedValues(fields: TitleFields): Partial<FormValues> {
   };
 }
 
-/** Fills the form from a title. Values that the user entered stay. */
-export function applyTitleScan(form: DealForm, { fields, isVinRepaired }: TitleAnalysis): DealForm {
+/** Two readings of one VIN differ in at most this many characters. */
+const MAX_MISREAD_COUNT = 2;
+
+function isOtherVehicle(form: DealForm, scannedVin = ''): boolean {
+  const vin = normalizeVin(form.values.vin);
+  return (
+    isStandardVin(vin) && isStandardVin(scannedVin) && distance(vin, scannedVin) > MAX_MISREAD_COUNT
+  );
+}
+
+/** Lets a scan replace even typed values, and removes what a scan never fills. */
+function resetReviewStep(form: DealForm): DealForm {
+  const fieldSources = { ...form.fieldSources };
+  for (const fieldName of STEP_FIELDS.review) delete fieldSources[fieldName];
+  const values: FormValues = {
+    ...form.values,
+    ...getPartyValues('seller', null),
+    dealerNo: '',
+    titleBrand: '',
+  };
+  return { ...removeSecondParty(form, 'coSeller'), values, fieldSources, confirmedWarnings: [] };
+}
+
+/** Fills the form from a title. Typed values stay, unless they describe another vehicle. */
+export function applyTitleScan(
+  previousForm: DealForm,
+  { fields, isVinRepaired }: TitleAnalysis,
+): DealForm {
+  const form = isOtherVehicle(previousForm, fields.vin)
+    ? resetReviewStep(previousForm)
+    : previousForm;
   const scannedValues = getScannedValues(fields);
   for (const fieldName of STEP_FIELDS.review) {
     if (form.fieldSources[fieldName] === 'manual' && form.values[fieldName] !== '')
