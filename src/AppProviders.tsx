@@ -5,7 +5,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import type { Adapters } from './adapters/adapters';
 import { ThemeProvider } from './components/ThemeProvider';
-import { ToastProvider } from './components/ui';
+import { OverlayBackground, ToastProvider } from './components/ui';
 import { DependenciesContext } from './contexts/DependenciesContext';
 import { PreferencesProvider } from './contexts/PreferencesContext';
 import { useStartup } from './hooks/useStartup';
@@ -37,7 +37,9 @@ export function AppProviders({ adapters, children }: AppProvidersProps) {
           <PreferencesProvider keyValueStore={adapters.keyValueStore}>
             <ThemeProvider setNativeAppearance={adapters.setNativeAppearance}>
               <ToastProvider>
-                <DependenciesProvider adapters={adapters}>{children}</DependenciesProvider>
+                <DependenciesProvider adapters={adapters}>
+                  <OverlayBackground>{children}</OverlayBackground>
+                </DependenciesProvider>
               </ToastProvider>
             </ThemeProvider>
           </PreferencesProvider>

@@ -33,12 +33,14 @@ export async function fillField(label: string, text: string) {
 
 /** Picks `value` in a select field: through its sheet on iOS, directly on Android. */
 export async function selectOption(label: string, value: string) {
-  if (Platform.OS === 'ios') await pressButton(label);
+  const spokenLabel = new RegExp(`^${label}, `);
+  const hasSheet = Platform.OS === 'ios';
+  if (hasSheet) await pressButton(spokenLabel);
   const picker = screen
     .UNSAFE_getAllByType(Picker)
-    .find((element) => element.props.accessibilityLabel === label);
+    .find((element) => hasSheet || spokenLabel.test(element.props.accessibilityLabel));
   act(() => picker.props.onValueChange(value));
-  await (Platform.OS === 'ios' ? pressButton('Done') : advanceTime());
+  await (hasSheet ? pressButton('Done') : advanceTime());
 }
 
 export function expectScreenTitle(title: string) {
@@ -48,4 +50,13 @@ export function expectScreenTitle(title: string) {
 /** Returns the view that holds a field of the deal form with its tag and its message. */
 export function getFieldFrame(fieldName: FieldName) {
   return screen.getByTestId(fieldName);
+}
+
+/** Makes an adapter's method wait `delayMs` on the fake clock before it runs. */
+export function delayMethod(adapter: object, methodName: string, delayMs: number) {
+  const runMethod = adapter[methodName];
+  adapter[methodName] = async (...args) => {
+    await new Promise((resolve) => setTimeout(resolve, delayMs));
+    return runMethod(...args);
+  };
 }

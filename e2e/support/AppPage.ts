@@ -1,10 +1,10 @@
 import { expect, type Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 
+import { positionCropBox } from './positionCropBox';
 import samplePhotos from '../../dev/samples/titles/photos.json';
 import type { Party, PartyRole } from '../../src/domain/deal/types';
 import { TRANSLATIONS, type Language, type Translations } from '../../src/i18n';
-import { placeCropBox } from './placeCropBox';
 
 type ChosenFile = string | { name: string; mimeType: string; buffer: Buffer };
 
@@ -57,7 +57,7 @@ export class AppPage {
   }
 
   async selectOption(label: string, value: string) {
-    await this.page.getByRole('combobox', { name: label, exact: true }).selectOption(value);
+    await this.page.getByRole('combobox', { name: new RegExp(`^${label}, `) }).selectOption(value);
   }
 
   async fillParty(role: PartyRole, party: Partial<Party>) {
@@ -97,7 +97,7 @@ export class AppPage {
   }
 
   async selectHondaSignature() {
-    await placeCropBox(this.page, HONDA_PHOTO, HONDA_PHOTO.signatureRect);
+    await positionCropBox(this.page, HONDA_PHOTO, HONDA_PHOTO.signatureRect);
     await expect(
       this.page.getByRole('button', { name: this.t.signing.useSignature }),
     ).toBeEnabled();

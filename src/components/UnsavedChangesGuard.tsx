@@ -1,7 +1,6 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
 
 import { Button, Dialog } from './ui';
 import { useTranslations } from '../hooks/useTranslations';
@@ -26,7 +25,6 @@ export function UnsavedChangesGuard({
   const closeDialog = () => setLeaveAction(null);
 
   usePreventRemove(hasUnsavedChanges, async ({ data: { action } }) => {
-    Keyboard.dismiss();
     if (await saveWithoutAsking?.()) navigation.dispatch(action);
     else setLeaveAction(action);
   });

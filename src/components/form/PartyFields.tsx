@@ -9,7 +9,7 @@ import type { FieldName } from '../../domain/form/formFields';
 import { useTranslations } from '../../hooks/useTranslations';
 import { spacing } from '../../theme/spacing';
 import { Button, Columns } from '../ui';
-import { listStateOptions, WIDE_COLUMNS } from './fieldOptions';
+import { listStateOptions, UNIT_AND_CITY_COLUMNS, WIDE_COLUMNS } from './fieldOptions';
 import { FormNote } from './FormNote';
 import { FormSelectField } from './FormSelectField';
 import { FormTextField } from './FormTextField';
@@ -25,11 +25,14 @@ function useOptionalFields(fieldNames: FieldName[]) {
 /** The fields of any party. `children` are further buttons beside "Add business". */
 export function PartyFields({ role, children }: PropsWithChildren<{ role: PartyRole }>) {
   const t = useTranslations();
-  const hasDealerNo = role === 'seller';
   const businessFields = useOptionalFields(
-    hasDealerNo ? ['seller.businessName', 'dealerNo'] : [`${role}.businessName`],
+    role === 'seller' ? ['seller.businessName', 'dealerNo'] : [`${role}.businessName`],
   );
   const contactFields = useOptionalFields([`${role}.phone`, `${role}.licenseNo`]);
+  const hasContactFields = isBuyerRole(role) || contactFields.areShown;
+  const hasDealerField = role === 'seller' && businessFields.areShown;
+  // A seller's fields end the screen, so Return in the last one closes the keyboard.
+  const isLastRow = !isBuyerRole(role) && !hasDealerField;
 
   return (
     <>
@@ -39,13 +42,13 @@ export function PartyFields({ role, children }: PropsWithChildren<{ role: PartyR
         label={businessFields.areShown ? t.form.signerName : t.deal.fields.name}
       />
       <FormTextField name={`${role}.address1`} />
-      <Columns>
+      <Columns minWidths={UNIT_AND_CITY_COLUMNS}>
         <FormTextField name={`${role}.address2`} placeholder={t.form.optional} />
         <FormTextField name={`${role}.city`} />
       </Columns>
       <Columns>
         <FormSelectField name={`${role}.state`} options={listStateOptions(t)} />
-        <FormTextField name={`${role}.zip`} />
+        <FormTextField name={`${role}.zip`} isLast={isLastRow && !hasContactFields} />
       </Columns>
       <FormNote
         tone="neutral"
@@ -54,15 +57,17 @@ export function PartyFields({ role, children }: PropsWithChildren<{ role: PartyR
           values[`${role}.name`] !== '' && !hasCompleteAddress(parseFormParty(values, role))
         }
       />
-      {(isBuyerRole(role) || contactFields.areShown) && (
+      {hasContactFields && (
         <Columns minWidths={WIDE_COLUMNS}>
           <FormTextField name={`${role}.phone`} placeholder={t.form.optional} />
-          <FormTextField name={`${role}.licenseNo`} placeholder={t.form.optional} />
+          <FormTextField
+            name={`${role}.licenseNo`}
+            isLast={isLastRow}
+            placeholder={t.form.optional}
+          />
         </Columns>
       )}
-      {businessFields.areShown && hasDealerNo && (
-        <FormTextField name="dealerNo" placeholder={t.form.optional} />
-      )}
+      {hasDealerField && <FormTextField name="dealerNo" isLast placeholder={t.form.optional} />}
       <View style={styles.actions}>
         {children}
         {!businessFields.areShown && (

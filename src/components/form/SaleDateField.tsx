@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
 
 import { useDealEditor } from '../../contexts/DealEditorContext';
 import { useDependencies } from '../../contexts/DependenciesContext';
@@ -22,14 +21,9 @@ export function SaleDateField() {
   const dateText = formatDate(t, saleDate);
   const closePicker = () => setIsPickerOpen(false);
 
-  function openPicker() {
-    Keyboard.dismiss();
-    setIsPickerOpen(true);
-  }
-
   return (
     <FieldFrame label={label}>
-      <Touchable aria-label={`${label}, ${dateText}`} onPress={openPicker}>
+      <Touchable aria-label={`${label}, ${dateText}`} onPress={() => setIsPickerOpen(true)}>
         <FieldBox text={dateText} icon="calendar-outline" />
       </Touchable>
       {isPickerOpen && (

@@ -18,6 +18,7 @@ const KEYBOARD_OPTIONS: Partial<Record<FieldKey, KeyboardOptions>> = {
 
 /** The `minWidths` of a row whose labels and tags do not fit in half of a narrow screen. */
 export const WIDE_COLUMNS = [158, 158];
+export const UNIT_AND_CITY_COLUMNS = [124, 152];
 
 export function getKeyboardOptions(fieldKey: FieldKey): KeyboardOptions {
   return KEYBOARD_OPTIONS[fieldKey] ?? { autoCapitalize: 'words' };

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { type LayoutChangeEvent, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { TransformedPhoto } from './TransformedPhoto';
 import { useAnimatedState } from './useAnimatedState';
@@ -25,6 +26,7 @@ interface ZoomablePhotoProps {
 }
 
 export function ZoomablePhoto({ uri, imageSize, accessibilityLabel }: ZoomablePhotoProps) {
+  const { bottom } = useSafeAreaInsets();
   const windowSize = useWindowDimensions();
   const [viewportSize, setViewportSize] = useState<Size>(windowSize);
   const layout = { viewportSize, imageSize, padding: 0 };
@@ -83,7 +85,7 @@ export function ZoomablePhoto({ uri, imageSize, accessibilityLabel }: ZoomablePh
           />
         </View>
       </GestureDetector>
-      <View style={styles.zoomButtons}>
+      <View style={[styles.zoomButtons, { marginBottom: bottom }]}>
         <ZoomButtons onZoom={zoomAtCenter} />
       </View>
     </View>

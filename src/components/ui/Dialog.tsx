@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 
 import { Card } from './Card';
+import { useOverlay } from './overlays';
 import { Text } from './Text';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { radius, spacing } from '../../theme/spacing';
@@ -22,6 +23,7 @@ export function Dialog({
   onDismiss,
   children,
 }: PropsWithChildren<DialogProps>) {
+  useOverlay(isVisible);
   useAnnouncement(isVisible ? title : undefined);
   return (
     <Portal>
@@ -35,11 +37,7 @@ export function Dialog({
         contentContainerStyle={styles.container}
       >
         <Card role="alertdialog" aria-modal aria-label={title} style={styles.card}>
-          <ScrollView
-            bounces={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
+          <ScrollView bounces={false} contentContainerStyle={styles.content}>
             <Text role="heading" variant="title">
               {title}
             </Text>

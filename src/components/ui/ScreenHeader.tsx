@@ -8,14 +8,13 @@ import { navigateBack } from '../../hooks/navigation';
 import { useTranslations } from '../../hooks/useTranslations';
 import { MIN_TOUCH_TARGET, spacing } from '../../theme/spacing';
 
-/** Equal sides center the title. */
-const SIDE_WIDTH = 72;
+const TRAILING_WIDTH = 72;
 const MAX_FONT_SCALE = 1.2;
 const LEADING_ICONS = { back: 'chevron-back', close: 'close' } as const;
 
 interface ScreenHeaderProps {
   title?: string;
-  leading?: 'back' | 'close' | 'none';
+  leading?: 'back' | 'close';
   onLeadingPress?: () => void;
   trailing?: ReactNode;
 }
@@ -27,16 +26,16 @@ export function ScreenHeader({
   trailing,
 }: ScreenHeaderProps) {
   const t = useTranslations();
+  // Equal sides center the title.
+  const flexBasis = trailing ? TRAILING_WIDTH : MIN_TOUCH_TARGET;
   return (
     <View style={styles.header}>
-      <View style={styles.side}>
-        {leading !== 'none' && (
-          <IconButton
-            icon={LEADING_ICONS[leading]}
-            accessibilityLabel={t.common[leading]}
-            onPress={onLeadingPress}
-          />
-        )}
+      <View style={[styles.side, { flexBasis }]}>
+        <IconButton
+          icon={LEADING_ICONS[leading]}
+          accessibilityLabel={t.common[leading]}
+          onPress={onLeadingPress}
+        />
       </View>
       {title !== undefined && (
         <Text
@@ -49,7 +48,7 @@ export function ScreenHeader({
           {title}
         </Text>
       )}
-      <View style={[styles.side, styles.trailing]}>{trailing}</View>
+      <View style={[styles.side, styles.trailing, { flexBasis }]}>{trailing}</View>
     </View>
   );
 }
@@ -72,7 +71,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: spacing.xs,
   },
-  side: { flexGrow: 1, flexBasis: SIDE_WIDTH, flexDirection: 'row' },
+  side: { flexGrow: 1, flexDirection: 'row' },
   trailing: { justifyContent: 'flex-end' },
   title: { flexShrink: 1 },
   button: { minHeight: MIN_TOUCH_TARGET, justifyContent: 'center', paddingRight: spacing.md },

@@ -17,6 +17,7 @@ const CARET_CLEARANCE = 56;
 interface ScrollScreenProps {
   header: ReactNode;
   footer?: ReactNode;
+  isScrollEnabled?: boolean;
   scrollViewRef?: Ref<KeyboardAwareScrollViewRef>;
   contentRef?: Ref<View>;
 }
@@ -25,6 +26,7 @@ interface ScrollScreenProps {
 export function ScrollScreen({
   header,
   footer,
+  isScrollEnabled = true,
   scrollViewRef,
   contentRef,
   children,
@@ -36,6 +38,7 @@ export function ScrollScreen({
       {header}
       <KeyboardAwareScrollView
         ref={scrollViewRef}
+        scrollEnabled={isScrollEnabled}
         bottomOffset={footerHeight + CARET_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"

@@ -1,6 +1,6 @@
 import { Picker } from '@react-native-picker/picker';
-import { useState } from 'react';
-import { Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { useState, type PropsWithChildren } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { FieldBox } from './FieldBox';
 import { FieldFrame, type FieldFrameProps } from './FieldFrame';
@@ -13,90 +13,114 @@ export interface SelectOption<Value> {
   label: string;
 }
 
-export interface SelectFieldProps<Value> extends FieldFrameProps {
+interface SelectProps<Value> {
   value: Value;
   options: SelectOption<Value>[];
   onChange: (value: Value) => void;
-  accessibilityLabel?: string;
+}
+
+/** `children` is the closed field. `spokenLabel` has the title and the selected option. */
+type PlatformSelectProps<Value> = PropsWithChildren<
+  SelectProps<Value> & { title: string; spokenLabel: string }
+>;
+
+function renderItems(options: SelectOption<string>[]) {
+  return options.map((option) => <Picker.Item key={option.value} {...option} />);
 }
 
 /**
- * iOS's picker is an inline wheel, so it opens in a sheet. Android's opens its own dialog, so it
- * lies, transparent, over the field.
+ * Holds its own selection. A portal delivers new props one commit late, and the picker would
+ * meanwhile turn the wheel back to the previous value.
  */
+function Wheel<Value extends string>({ value, options, onChange }: SelectProps<Value>) {
+  const colors = useColors();
+  const [selectedValue, setSelectedValue] = useState(value);
+
+  function selectValue(newValue: Value) {
+    setSelectedValue(newValue);
+    onChange(newValue);
+  }
+
+  return (
+    <Picker
+      selectedValue={selectedValue}
+      onValueChange={selectValue}
+      itemStyle={{ color: colors.onSurface }}
+    >
+      {renderItems(options)}
+    </Picker>
+  );
+}
+
+/** The iOS picker is an inline wheel, so it opens in a sheet. */
+function SheetSelect<Value extends string>({
+  title,
+  spokenLabel,
+  children,
+  ...selectProps
+}: PlatformSelectProps<Value>) {
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  return (
+    <>
+      <Touchable aria-label={spokenLabel} onPress={() => setIsSheetVisible(true)}>
+        {children}
+      </Touchable>
+      <Sheet isVisible={isSheetVisible} title={title} onDismiss={() => setIsSheetVisible(false)}>
+        <Wheel {...selectProps} />
+      </Sheet>
+    </>
+  );
+}
+
+/** The Android picker opens its own dialog, so it lies, transparent, over the field. */
+function DialogSelect<Value extends string>({
+  title,
+  spokenLabel,
+  value,
+  options,
+  onChange,
+  children,
+}: PlatformSelectProps<Value>) {
+  return (
+    <View>
+      {children}
+      <Picker
+        accessibilityLabel={spokenLabel}
+        prompt={title}
+        selectedValue={value}
+        onValueChange={(newValue) => onChange(newValue)}
+        style={styles.transparentPicker}
+      >
+        {renderItems(options)}
+      </Picker>
+    </View>
+  );
+}
+
 export function SelectField<Value extends string>({
   label,
   tag,
   message,
-  value,
-  options,
-  onChange,
   accessibilityLabel = label,
-}: SelectFieldProps<Value>) {
-  const colors = useColors();
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const selectedOption = options.find((option) => option.value === value);
-  const hasSheet = Platform.OS === 'ios';
-
-  function openSheet() {
-    Keyboard.dismiss();
-    setIsSheetVisible(true);
-  }
-
-  const box = (
-    <FieldBox isPlaceholder={value === ''} text={selectedOption?.label ?? ''} icon="chevron-down" />
-  );
-  const picker = (
-    <Picker
-      accessibilityLabel={accessibilityLabel}
-      prompt={accessibilityLabel}
-      selectedValue={value}
-      onValueChange={(selectedValue) => onChange(selectedValue)}
-      itemStyle={{ color: colors.onSurface }}
-      style={!hasSheet && styles.overlay}
-    >
-      {options.map((option) => (
-        <Picker.Item key={option.value} value={option.value} label={option.label} />
-      ))}
-    </Picker>
-  );
-
+  ...selectProps
+}: SelectProps<Value> & FieldFrameProps & { accessibilityLabel?: string }) {
+  const { value, options } = selectProps;
+  const valueText = options.find((option) => option.value === value)?.label ?? '';
+  const PlatformSelect = Platform.OS === 'ios' ? SheetSelect : DialogSelect;
   return (
     <FieldFrame label={label} tag={tag} message={message}>
-      {hasSheet ? (
-        <>
-          <Touchable
-            aria-label={accessibilityLabel}
-            aria-valuetext={selectedOption?.label}
-            onPress={openSheet}
-          >
-            {box}
-          </Touchable>
-          <Sheet
-            isVisible={isSheetVisible}
-            title={accessibilityLabel}
-            onDismiss={() => setIsSheetVisible(false)}
-          >
-            {picker}
-          </Sheet>
-        </>
-      ) : (
-        <View>
-          {box}
-          {picker}
-        </View>
-      )}
+      <PlatformSelect
+        title={accessibilityLabel}
+        spokenLabel={`${accessibilityLabel}, ${valueText}`}
+        {...selectProps}
+      >
+        <FieldBox isPlaceholder={value === ''} text={valueText} icon="chevron-down" />
+      </PlatformSelect>
     </FieldFrame>
   );
 }
 
 const styles = StyleSheet.create({
   // TalkBack skips a view whose opacity is exactly 0.
-  overlay: {
-    position: 'absolute',
-    width: '100%',
-    height: '100%',
-    opacity: 0.01,
-    color: 'transparent',
-  },
+  transparentPicker: { position: 'absolute', width: '100%', height: '100%', opacity: 0.004 },
 });

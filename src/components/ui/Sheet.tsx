@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from './Button';
 import { Card } from './Card';
+import { useOverlay } from './overlays';
 import { SectionHeader } from './SectionHeader';
 import { useTranslations } from '../../hooks/useTranslations';
 import { MAX_CONTENT_WIDTH, radius, spacing } from '../../theme/spacing';
@@ -27,6 +28,7 @@ export function Sheet({
 }: PropsWithChildren<SheetProps>) {
   const t = useTranslations();
   const { bottom } = useSafeAreaInsets();
+  useOverlay(isVisible);
   return (
     <Portal>
       <Modal

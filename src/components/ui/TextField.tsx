@@ -19,7 +19,7 @@ export type KeyboardOptions = Pick<
 >;
 
 export interface TextFieldProps
-  extends FieldFrameProps, KeyboardOptions, Pick<TextInputProps, 'placeholder' | 'autoFocus'> {
+  extends FieldFrameProps, KeyboardOptions, Pick<TextInputProps, 'placeholder'> {
   value: string;
   onChangeText: (text: string) => void;
   onBlur?: () => void;

@@ -29,7 +29,11 @@ async function dragToImagePoint(page: Page, testId: string, imageSize: Size, ima
 }
 
 /** Drags the crop box, and then two of its corners, onto `cropRect`, given in image pixels. */
-export async function placeCropBox(page: Page, imageSize: Size, cropRect: CropRect): Promise<void> {
+export async function positionCropBox(
+  page: Page,
+  imageSize: Size,
+  cropRect: CropRect,
+): Promise<void> {
   const { x, y, w, h } = cropRect;
   await page
     .getByTestId('crop-viewport')
