@@ -31,7 +31,7 @@ function createMemoryKeyValueStore() {
 }
 
 /**
- * A phone in memory, with real SQL. Its state survives opening the app again.
+ * In-memory adapters with real SQL. Their state survives opening the app again.
  * A rendered "PDF" is the HTML that was printed. Native views become host elements with a testID.
  */
 export async function createFakeAdapters(databaseFileBytes?: Uint8Array) {

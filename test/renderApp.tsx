@@ -6,7 +6,7 @@ import { createTestDependencies, type TestDependencies } from './testDependencie
 import { AppProviders } from '../src/AppProviders';
 import type { Deal } from '../src/domain/deal/types';
 
-/** Launches the app, with its real routes and SQL, on the fake phone that `dependencies` is. */
+/** Launches the app, with its real routes and SQL, on the fake adapters of `dependencies`. */
 export async function launchApp(dependencies: TestDependencies, initialUrl = '/') {
   renderRouter('./app', {
     initialUrl,
@@ -15,7 +15,7 @@ export async function launchApp(dependencies: TestDependencies, initialUrl = '/'
   await advanceTime();
 }
 
-/** Launches the app on a new phone that holds `deals`, and returns that phone. */
+/** Launches the app on new fake adapters that hold `deals`, and returns them. */
 export async function renderApp({
   deals = [],
   initialUrl = '/',

@@ -20,8 +20,6 @@ import type { TitleReader } from './titleReader';
 export interface Adapters {
   openDatabase(): Promise<Database>;
   createUuid(): string;
-  /** Themes the keyboard and the system's dialogs: `Appearance.setColorScheme` on a phone. */
-  setNativeAppearance(appearance: 'system' | 'light' | 'dark'): void;
   /** Sets the appearance of the system's own controls, such as the keyboard and pickers. */
   setNativeAppearance(appearance: NativeAppearance): void;
   barcodeScanner: BarcodeScanner;

@@ -2,7 +2,7 @@ import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-qu
 import { useMemo, useState } from 'react';
 
 import { useDependencies } from '../contexts/DependenciesContext';
-import { groupDealsByMonth, type DealFilter } from '../domain/deal/dealList';
+import { groupDealsByMonth, NO_FILTER, type DealFilter } from '../domain/deal/dealList';
 import {
   loadDealPage,
   loadDealTotals,
@@ -18,13 +18,10 @@ export function useSaleYears() {
 
 export function useDealHistory(saleYears: number[]) {
   const dependencies = useDependencies();
-  const [searchQuery, setSearchQuery] = useState('');
-  const [selectedYear, setSelectedYear] = useState<number | null>(null);
+  const [chosenFilter, setChosenFilter] = useState(NO_FILTER);
   // Deleting a year's last deal removes its chip, and with it the filter.
-  const filter: DealFilter = {
-    searchQuery,
-    saleYear: saleYears.find((year) => year === selectedYear) ?? null,
-  };
+  const saleYear = saleYears.find((year) => year === chosenFilter.saleYear) ?? null;
+  const filter = { ...chosenFilter, saleYear };
 
   const pagesQuery = useInfiniteQuery({
     queryKey: ['dealPages', filter],
@@ -49,19 +46,9 @@ export function useDealHistory(saleYears: number[]) {
     if (pagesQuery.hasNextPage) void pagesQuery.fetchNextPage({ cancelRefetch: false });
   }
 
-  function clearFilter() {
-    setSearchQuery('');
-    setSelectedYear(null);
+  function updateFilter(changes: Partial<DealFilter>) {
+    setChosenFilter({ ...filter, ...changes });
   }
 
-  return {
-    filter,
-    monthGroups,
-    totals,
-    pagesQuery,
-    setSearchQuery,
-    setSelectedYear,
-    clearFilter,
-    loadNextPage,
-  };
+  return { filter, monthGroups, totals, pagesQuery, updateFilter, loadNextPage };
 }

@@ -20,10 +20,10 @@ function renderBackupScreen(deals: Deal[] = DEALS) {
 }
 
 async function pickArchive(archive: Uint8Array, storedDeals: Deal[] = []) {
-  const phone = await renderBackupScreen(storedDeals);
-  offerArchive(phone, archive);
+  const dependencies = await renderBackupScreen(storedDeals);
+  offerArchive(dependencies, archive);
   await pressButton(/^Restore from a backup/);
-  return phone;
+  return dependencies;
 }
 
 describe('backing up', () => {
@@ -46,12 +46,12 @@ describe('backing up', () => {
   });
 
   it('counts in Settings the deals that changed afterwards', async () => {
-    const phone = await renderBackupScreen();
+    const dependencies = await renderBackupScreen();
     await pressButton('Back up now');
     await pressButton('Save or send backup');
-    await saveDealCosts(phone, 'a', { purchaseCost: 100, repairsAndFees: null });
+    await saveDealCosts(dependencies, 'a', { purchaseCost: 100, repairsAndFees: null });
 
-    await restartApp(phone);
+    await restartApp(dependencies);
     await pressButton('Settings');
 
     expect(screen.getByText('1 deal changed since your last backup')).toBeOnTheScreen();
@@ -60,10 +60,10 @@ describe('backing up', () => {
 
 describe('restoring', () => {
   it('stores nothing before the user confirms', async () => {
-    const phone = await pickArchive(await buildBackup(DEALS));
+    const dependencies = await pickArchive(await buildBackup(DEALS));
 
     expectScreenTitle('Ready to restore');
-    expect(await readAllDeals(phone)).toEqual([]);
+    expect(await readAllDeals(dependencies)).toEqual([]);
   });
 
   it('says when the phone already has everything', async () => {

@@ -1,5 +1,5 @@
 import type { Dependencies } from './dependencies';
-import { removeTemporaryFiles, sweepDealFiles } from './fileCleanup';
+import { removeTemporaryFiles, removeAllUnreferencedFiles } from './fileCleanup';
 import { deleteLastBackup } from '../db/backupRepository';
 import { deleteAllDealRows, deleteDealRows } from '../db/dealRepository';
 import { deleteSellerProfile } from '../db/profileRepository';
@@ -39,5 +39,5 @@ export function deleteAllData(dependencies: Dependencies): Promise<void> {
 /** Runs at launch: finishes any deletion or replacement that the previous run did not. */
 export async function cleanUpStorage(dependencies: Dependencies): Promise<void> {
   await removeResidualData(dependencies);
-  await sweepDealFiles(dependencies);
+  await removeAllUnreferencedFiles(dependencies);
 }

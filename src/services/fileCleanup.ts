@@ -13,7 +13,7 @@ const TEMPORARY_DIRECTORIES = [
 ];
 
 /** Listing a directory blocks the JavaScript thread, so one batch stays within a frame. */
-const SWEEP_BATCH_SIZE = 10;
+const DIRECTORY_BATCH_SIZE = 10;
 
 export async function removeTemporaryFiles({ fileStore }: Dependencies): Promise<void> {
   for (const directory of TEMPORARY_DIRECTORIES) {
@@ -44,12 +44,12 @@ export async function removeUnreferencedFiles(
 }
 
 /** Removes what interrupted writes and deletions left under `deals/`. */
-export async function sweepDealFiles(dependencies: Dependencies): Promise<void> {
+export async function removeAllUnreferencedFiles(dependencies: Dependencies): Promise<void> {
   const { fileStore, fileMutex } = dependencies;
   const entries = await fileStore.listDirectory(fileStore.getDocumentUri(DEALS_DIRECTORY));
   const dealIds = entries.filter((entry) => entry.isDirectory).map((entry) => entry.name);
-  for (let index = 0; index < dealIds.length; index += SWEEP_BATCH_SIZE) {
-    const batch = dealIds.slice(index, index + SWEEP_BATCH_SIZE);
+  for (let index = 0; index < dealIds.length; index += DIRECTORY_BATCH_SIZE) {
+    const batch = dealIds.slice(index, index + DIRECTORY_BATCH_SIZE);
     await fileMutex.runExclusive(() => removeUnreferencedFiles(dependencies, batch));
   }
 }

@@ -40,9 +40,9 @@ function expectFigure(label: string, value: string) {
 
 describe('tax report', () => {
   async function renderReport() {
-    const phone = await renderApp({ deals: EXAMPLE_DEALS, initialUrl: '/report' });
+    const dependencies = await renderApp({ deals: EXAMPLE_DEALS, initialUrl: '/report' });
     await pressControl('radio', '2026');
-    return phone;
+    return dependencies;
   }
 
   it('matches the worked example', async () => {
@@ -121,10 +121,10 @@ describe('tax report', () => {
 
 describe('costs', () => {
   async function enterPurchaseCost(text: string, deal = buildCompletedDeal()) {
-    const phone = await renderApp({ deals: [deal], initialUrl: `/deals/${DEAL_ID}` });
+    const dependencies = await renderApp({ deals: [deal], initialUrl: `/deals/${DEAL_ID}` });
     await pressButton('Edit costs and profit');
     await fillField('Purchase cost', text);
-    return phone;
+    return dependencies;
   }
 
   it('give a profit without outdating the PDF', async () => {
@@ -137,12 +137,12 @@ describe('costs', () => {
   });
 
   it('stay off a rebuilt bill of sale', async () => {
-    const phone = await enterPurchaseCost('2417', buildCompletedDeal({ pdfOutdated: true }));
+    const dependencies = await enterPurchaseCost('2417', buildCompletedDeal({ pdfOutdated: true }));
     await pressButton('Save');
 
     await pressButton('Update and share PDF');
 
-    expect(getLastSharedPdfText(phone)).not.toMatch(/2,417|1,433/);
+    expect(getLastSharedPdfText(dependencies)).not.toMatch(/2,417|1,433/);
   });
 
   it('reject an ambiguous amount', async () => {
@@ -187,12 +187,12 @@ describe('backup', () => {
       coBuyer: { name: 'Wałęsa' },
       titlePhotoPath: 'deals/a/1.jpg',
     });
-    const phone = await createTestDependencies([...EXAMPLE_DEALS, draft]);
-    const { files } = phone.fileStore;
+    const dependencies = await createTestDependencies([...EXAMPLE_DEALS, draft]);
+    const { files } = dependencies.fileStore;
     for (const uri of files.keys()) files.set(uri, randomBytes(4000));
-    await saveSellerProfile(phone, { ...buildParty({ name: 'Dana' }), dealerNo: 'P148220' });
-    const originalData = await readStoredData(phone);
-    await launchApp(phone, '/settings');
+    await saveSellerProfile(dependencies, { ...buildParty({ name: 'Dana' }), dealerNo: 'P148220' });
+    const originalData = await readStoredData(dependencies);
+    await launchApp(dependencies, '/settings');
 
     await pressButton(/^Back up and restore/);
     await pressButton('Back up now');
@@ -205,12 +205,12 @@ describe('backup', () => {
     expect(files.size).toBe(0);
     await pressButton('Settings');
     await pressButton(/^Back up and restore/);
-    offerArchive(phone, phone.sharedFiles[0].bytes);
+    offerArchive(dependencies, dependencies.sharedFiles[0].bytes);
     await pressButton('Restore from a backup');
     expectFigure('New deals', '7');
     await pressButton('Restore');
 
     expectScreenTitle('Backup restored');
-    expect(await readStoredData(phone)).toEqual(originalData);
+    expect(await readStoredData(dependencies)).toEqual(originalData);
   });
 });

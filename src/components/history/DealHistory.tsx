@@ -1,6 +1,7 @@
 import { SectionList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { NO_FILTER } from '../../domain/deal/dealList';
 import { useDealHistory } from '../../hooks/useDealHistory';
 import { useTranslations } from '../../hooks/useTranslations';
 import { formatDate } from '../../i18n/formatDate';
@@ -22,11 +23,14 @@ export function DealHistory({
   const t = useTranslations();
   const { bottom } = useSafeAreaInsets();
   const history = useDealHistory(saleYears);
-  const { filter, totals, pagesQuery } = history;
+  const { filter, totals, pagesQuery, updateFilter } = history;
 
   const header = (
     <View style={styles.header}>
-      <SearchField query={filter.searchQuery} onChange={history.setSearchQuery} />
+      <SearchField
+        query={filter.searchQuery}
+        onChange={(searchQuery) => updateFilter({ searchQuery })}
+      />
       <FilterChips
         accessibilityLabel={t.home.yearFilter}
         value={filter.saleYear}
@@ -34,7 +38,7 @@ export function DealHistory({
           { value: null, label: t.home.allYears },
           ...saleYears.map((year) => ({ value: year, label: String(year) })),
         ]}
-        onChange={history.setSelectedYear}
+        onChange={(saleYear) => updateFilter({ saleYear })}
       />
       {totals && totals.dealCount > 0 && <TotalBar filter={filter} totals={totals} />}
     </View>
@@ -47,7 +51,11 @@ export function DealHistory({
         title={t.home.noMatchTitle}
         message={t.home.noMatchMessage}
       >
-        <Button label={t.home.showAllDeals} variant="tonal" onPress={history.clearFilter} />
+        <Button
+          label={t.home.showAllDeals}
+          variant="tonal"
+          onPress={() => updateFilter(NO_FILTER)}
+        />
       </MessageView>
     </View>
   );
@@ -82,12 +90,14 @@ export function DealHistory({
           { paddingBottom: bottom + NEW_DEAL_BUTTON_CLEARANCE },
         ]}
       />
-      <Button
-        label={t.home.newDeal}
-        icon="add"
-        onPress={onNewDeal}
-        style={[styles.newDealButton, { bottom: bottom + spacing.lg }]}
-      />
+      {history.monthGroups.length > 0 && (
+        <Button
+          label={t.home.newDeal}
+          icon="add"
+          onPress={onNewDeal}
+          style={[styles.newDealButton, { bottom: bottom + spacing.lg }]}
+        />
+      )}
     </>
   );
 }

@@ -16,7 +16,7 @@ export interface CachedEntitlement extends Entitlement {
 
 export const NO_ENTITLEMENT: Entitlement = { isPro: false, expiresAt: null };
 
-export function getOfflineGraceEnd(expiresAt: string): Date {
+function getOfflineGraceEnd(expiresAt: string): Date {
   return new Date(Date.parse(expiresAt) + OFFLINE_GRACE_MS);
 }
 

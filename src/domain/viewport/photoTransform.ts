@@ -28,7 +28,7 @@ export function getContentSize({ viewportSize, padding }: ViewportLayout): Size 
 }
 
 /** Returns the scale at which the whole photo is visible. */
-export function getMinScale(layout: ViewportLayout): number {
+function getMinScale(layout: ViewportLayout): number {
   'worklet';
   const { width, height } = getContentSize(layout);
   return Math.min(width / layout.imageSize.width, height / layout.imageSize.height);

@@ -16,9 +16,9 @@ function listCacheFiles({ fileStore }: TestDependencies): string[] {
 
 describe('createBackup', () => {
   it('writes a manifest, and a directory for each deal', async () => {
-    const phone = await createTestDependencies([buildCompletedDeal({ id: 'a' })]);
+    const dependencies = await createTestDependencies([buildCompletedDeal({ id: 'a' })]);
 
-    const entries = unzipSync(await createBackupBytes(phone));
+    const entries = unzipSync(await createBackupBytes(dependencies));
 
     expect(Object.keys(entries).sort()).toEqual([
       'deals/a/bill-of-sale.pdf',
@@ -30,9 +30,9 @@ describe('createBackup', () => {
   });
 
   it('puts no entitlement or usage counter in the manifest', async () => {
-    const phone = await createTestDependencies([buildCompletedDeal({ id: 'a' })]);
+    const dependencies = await createTestDependencies([buildCompletedDeal({ id: 'a' })]);
 
-    const entries = unzipSync(await createBackupBytes(phone));
+    const entries = unzipSync(await createBackupBytes(dependencies));
 
     expect(JSON.parse(strFromU8(entries['manifest.json']))).toEqual({
       format: 'signover-backup',
@@ -45,62 +45,68 @@ describe('createBackup', () => {
   });
 
   it('deletes the partial file when it is canceled', async () => {
-    const phone = await createTestDependencies([buildDeal({ id: 'a' }), buildDeal({ id: 'b' })]);
+    const dependencies = await createTestDependencies([
+      buildDeal({ id: 'a' }),
+      buildDeal({ id: 'b' }),
+    ]);
 
-    const result = createBackup(phone, createCancelingMonitor('copying'));
+    const result = createBackup(dependencies, createCancelingMonitor('copying'));
 
     await expect(result).rejects.toThrow(TaskCanceledError);
-    expect(listCacheFiles(phone)).toEqual([]);
+    expect(listCacheFiles(dependencies)).toEqual([]);
   });
 
   it('fails instead of returning a file that a restore would refuse', async () => {
-    const phone = await createTestDependencies([buildDeal({ updatedAt: 'yesterday' })]);
+    const dependencies = await createTestDependencies([buildDeal({ updatedAt: 'yesterday' })]);
 
-    await expect(createBackupBytes(phone)).rejects.toMatchObject({ problem: 'damaged' });
-    expect(listCacheFiles(phone)).toEqual([]);
+    await expect(createBackupBytes(dependencies)).rejects.toMatchObject({ problem: 'damaged' });
+    expect(listCacheFiles(dependencies)).toEqual([]);
   });
 
   it('refuses a file past the size limit before writing', async () => {
     const deal = buildCompletedDeal();
-    const phone = await createTestDependencies([deal]);
-    const { fileStore } = phone;
+    const dependencies = await createTestDependencies([deal]);
+    const { fileStore } = dependencies;
     fileStore.files.set(
       fileStore.getDocumentUri(deal.pdfPath),
       new Uint8Array(MAX_ENTRY_BYTES + 1),
     );
     const openForWriting = jest.spyOn(fileStore, 'openForWriting');
 
-    await expect(createBackupBytes(phone)).rejects.toMatchObject({ problem: 'tooLarge' });
+    await expect(createBackupBytes(dependencies)).rejects.toMatchObject({ problem: 'tooLarge' });
     expect(openForWriting).not.toHaveBeenCalled();
   });
 
   it('refuses a full disk before writing', async () => {
-    const phone = await createTestDependencies([buildCompletedDeal()]);
-    jest.spyOn(phone.fileStore, 'getAvailableByteCount').mockResolvedValue(1_000_000);
-    const openForWriting = jest.spyOn(phone.fileStore, 'openForWriting');
+    const dependencies = await createTestDependencies([buildCompletedDeal()]);
+    jest.spyOn(dependencies.fileStore, 'getAvailableByteCount').mockResolvedValue(1_000_000);
+    const openForWriting = jest.spyOn(dependencies.fileStore, 'openForWriting');
 
-    await expect(createBackupBytes(phone)).rejects.toMatchObject({ problem: 'diskFull' });
+    await expect(createBackupBytes(dependencies)).rejects.toMatchObject({ problem: 'diskFull' });
     expect(openForWriting).not.toHaveBeenCalled();
   });
 });
 
 describe('the date of the last backup', () => {
   it('is not recorded when the share sheet fails', async () => {
-    const phone = await createTestDependencies([buildDeal()]);
-    const file = await createBackup(phone, createTaskMonitor());
-    jest.spyOn(phone.shareSheet, 'shareFile').mockRejectedValue(new Error('Share failed'));
+    const dependencies = await createTestDependencies([buildDeal()]);
+    const file = await createBackup(dependencies, createTaskMonitor());
+    jest.spyOn(dependencies.shareSheet, 'shareFile').mockRejectedValue(new Error('Share failed'));
 
-    await expect(shareBackup(phone, file)).rejects.toThrow('Share failed');
+    await expect(shareBackup(dependencies, file)).rejects.toThrow('Share failed');
 
-    expect(await loadBackupStatus(phone)).toMatchObject({ lastBackupAt: null, changedCount: 1 });
+    expect(await loadBackupStatus(dependencies)).toMatchObject({
+      lastBackupAt: null,
+      changedCount: 1,
+    });
   });
 
   it('is deleted with all data', async () => {
-    const phone = await createTestDependencies([buildDeal()]);
-    await shareBackup(phone, await createBackup(phone, createTaskMonitor()));
+    const dependencies = await createTestDependencies([buildDeal()]);
+    await shareBackup(dependencies, await createBackup(dependencies, createTaskMonitor()));
 
-    await deleteAllData(phone);
+    await deleteAllData(dependencies);
 
-    expect(await loadBackupStatus(phone)).toMatchObject({ lastBackupAt: null });
+    expect(await loadBackupStatus(dependencies)).toMatchObject({ lastBackupAt: null });
   });
 });

@@ -34,9 +34,9 @@ async function openFixtureDatabase() {
 }
 
 async function restoreFixtureBackup() {
-  const phone = await createTestDependencies();
-  await restoreBytes(phone, readFixture('backup.zip'));
-  return phone;
+  const dependencies = await createTestDependencies();
+  await restoreBytes(dependencies, readFixture('backup.zip'));
+  return dependencies;
 }
 
 function readSchema({ databaseQueue }: Dependencies) {
@@ -67,11 +67,11 @@ it('migrates a version 1 database to the schema of a new one', async () => {
 });
 
 it('restores the files of a version 1 backup as fflate extracts them', async () => {
-  const phone = await restoreFixtureBackup();
-  const { files, getDocumentUri } = phone.fileStore;
+  const dependencies = await restoreFixtureBackup();
+  const { files, getDocumentUri } = dependencies.fileStore;
   const entries = unzipSync(readFixture('backup.zip'));
 
-  const filePaths = (await readAllDeals(phone)).flatMap(listDealFilePaths);
+  const filePaths = (await readAllDeals(dependencies)).flatMap(listDealFilePaths);
 
   expect(filePaths).toHaveLength(7);
   for (const filePath of filePaths) {

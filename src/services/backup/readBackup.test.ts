@@ -76,28 +76,28 @@ const REFUSALS: [description: string, problem: BackupProblem, edit: ArchiveEdit]
 
 describe('validating a backup', () => {
   it.each(REFUSALS)('refuses %s as %s, and changes nothing', async (_, problem, edit) => {
-    const phone = await createTestDependencies([buildCompletedDeal({ id: 'b' })]);
-    const dataBefore = await readStoredData(phone);
+    const dependencies = await createTestDependencies([buildCompletedDeal({ id: 'b' })]);
+    const dataBefore = await readStoredData(dependencies);
 
-    const result = restoreBytes(phone, edit(await buildBackup([DEAL])));
+    const result = restoreBytes(dependencies, edit(await buildBackup([DEAL])));
 
     await expect(result).rejects.toMatchObject({ problem });
-    expect(await readStoredData(phone)).toEqual(dataBefore);
+    expect(await readStoredData(dependencies)).toEqual(dataBefore);
   });
 
   it('either refuses a file with any one byte altered, or restores the original data', async () => {
     const archive = await buildBackup([DEAL]);
     const originalData = await readStoredData(await createTestDependencies([DEAL]));
-    const phone = await createTestDependencies();
+    const dependencies = await createTestDependencies();
 
     for (let offset = 0; offset < archive.length; offset++) {
       const alteredArchive = archive.slice();
       alteredArchive[offset] ^= 0x08;
-      const [result] = await Promise.allSettled([restoreBytes(phone, alteredArchive)]);
+      const [result] = await Promise.allSettled([restoreBytes(dependencies, alteredArchive)]);
 
       if (result.status === 'rejected') expect(result.reason).toBeInstanceOf(BackupError);
-      else expect(await readStoredData(phone)).toEqual(originalData);
-      await deleteAllData(phone);
+      else expect(await readStoredData(dependencies)).toEqual(originalData);
+      await deleteAllData(dependencies);
     }
   });
 });

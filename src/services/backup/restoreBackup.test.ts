@@ -13,7 +13,7 @@ import { createTestDependencies } from '../../../test/testDependencies';
 import { listDealFilePaths } from '../../domain/deal/dealFiles';
 import { loadDeal, updateDeal } from '../dealStorage';
 import { TaskCanceledError } from '../export/taskMonitor';
-import { sweepDealFiles } from '../fileCleanup';
+import { removeAllUnreferencedFiles } from '../fileCleanup';
 import { loadSellerProfile, saveSellerProfile } from '../sellerProfile';
 
 const OLD_VERSION = buildCompletedDeal({ id: 'a', updatedAt: '2026-03-01T00:00:00.000Z' });
@@ -33,70 +33,73 @@ async function readExpectedData(deals) {
 
 describe('merging a backup', () => {
   it('adds a missing deal, replaces an older one with its files, and keeps the rest', async () => {
-    const phone = await createTestDependencies([OLD_VERSION, LOCAL_DEAL]);
+    const dependencies = await createTestDependencies([OLD_VERSION, LOCAL_DEAL]);
 
-    const summary = await restoreBytes(phone, await buildBackup([NEW_VERSION, OTHER_DEAL]));
+    const summary = await restoreBytes(dependencies, await buildBackup([NEW_VERSION, OTHER_DEAL]));
 
     expect(summary).toMatchObject({ addedCount: 1, updatedCount: 1, keptCount: 0 });
-    expect(await readStoredData(phone)).toEqual(
+    expect(await readStoredData(dependencies)).toEqual(
       await readExpectedData([NEW_VERSION, OTHER_DEAL, LOCAL_DEAL]),
     );
   });
 
   it('keeps a stored deal that is newer', async () => {
-    const phone = await createTestDependencies([NEW_VERSION]);
+    const dependencies = await createTestDependencies([NEW_VERSION]);
 
-    await restoreBytes(phone, await buildBackup([OLD_VERSION]));
+    await restoreBytes(dependencies, await buildBackup([OLD_VERSION]));
 
-    expect(await readStoredData(phone)).toEqual(await readExpectedData([NEW_VERSION]));
+    expect(await readStoredData(dependencies)).toEqual(await readExpectedData([NEW_VERSION]));
   });
 
   it('writes nothing the second time', async () => {
-    const phone = await createTestDependencies();
+    const dependencies = await createTestDependencies();
     const archive = await buildBackup([NEW_VERSION, OTHER_DEAL]);
-    await restoreBytes(phone, archive);
-    const runStatement = jest.spyOn(phone.database, 'runStatement');
-    const openForWriting = jest.spyOn(phone.fileStore, 'openForWriting');
+    await restoreBytes(dependencies, archive);
+    const runStatement = jest.spyOn(dependencies.database, 'runStatement');
+    const openForWriting = jest.spyOn(dependencies.fileStore, 'openForWriting');
 
-    await restoreBytes(phone, archive);
+    await restoreBytes(dependencies, archive);
 
     expect(runStatement).not.toHaveBeenCalled();
     expect(openForWriting).not.toHaveBeenCalled();
   });
 
   it('keeps a stored seller profile', async () => {
-    const oldPhone = await createTestDependencies();
-    await saveSellerProfile(oldPhone, { ...buildParty({ name: 'Old Name' }), dealerNo: '' });
-    const phone = await createTestDependencies();
-    await saveSellerProfile(phone, { ...buildParty({ name: 'New Name' }), dealerNo: '' });
+    const sourceDependencies = await createTestDependencies();
+    await saveSellerProfile(sourceDependencies, {
+      ...buildParty({ name: 'Old Name' }),
+      dealerNo: '',
+    });
+    const dependencies = await createTestDependencies();
+    await saveSellerProfile(dependencies, { ...buildParty({ name: 'New Name' }), dealerNo: '' });
 
-    await restoreBytes(phone, await createBackupBytes(oldPhone));
+    await restoreBytes(dependencies, await createBackupBytes(sourceDependencies));
 
-    expect(await loadSellerProfile(phone)).toMatchObject({ name: 'New Name' });
+    expect(await loadSellerProfile(dependencies)).toMatchObject({ name: 'New Name' });
   });
 
   it('restores a file under a new name when its path holds other bytes', async () => {
-    const phone = await createTestDependencies([OLD_VERSION]);
-    const { files, getDocumentUri } = phone.fileStore;
+    const dependencies = await createTestDependencies([OLD_VERSION]);
+    const { files, getDocumentUri } = dependencies.fileStore;
     for (const uri of files.keys()) files.set(uri, Buffer.from('corrupt'));
     const archive = await buildBackup([{ ...OLD_VERSION, updatedAt: NEW_VERSION.updatedAt }]);
 
-    await restoreBytes(phone, archive);
+    await restoreBytes(dependencies, archive);
 
-    const contents = listDealFilePaths(await loadDeal(phone, 'a')).map((path) =>
+    const contents = listDealFilePaths(await loadDeal(dependencies, 'a')).map((path) =>
       Buffer.from(files.get(getDocumentUri(path))).toString(),
     );
     expect(contents.sort()).toEqual(listDealFilePaths(OLD_VERSION).sort());
   });
 
   it('counts the deals of a new phone as backed up', async () => {
-    const phone = await createTestDependencies();
+    const dependencies = await createTestDependencies();
     const createdAt = '2026-05-01T00:00:00.000Z';
     const archive = editJsonEntry(await buildBackup([NEW_VERSION]), 'manifest.json', { createdAt });
 
-    await restoreBytes(phone, archive);
+    await restoreBytes(dependencies, archive);
 
-    expect(await loadBackupStatus(phone)).toEqual({
+    expect(await loadBackupStatus(dependencies)).toEqual({
       lastBackupAt: createdAt,
       dealCount: 1,
       changedCount: 0,
@@ -115,22 +118,22 @@ describe('work that runs during a restore', () => {
   }
 
   it('keeps an edit that is newer than the backup', async () => {
-    const phone = await createTestDependencies([OLD_VERSION]);
+    const dependencies = await createTestDependencies([OLD_VERSION]);
     const editedDeal = { ...OLD_VERSION, purchaseCost: 1, updatedAt: '2026-05-01T00:00:00.000Z' };
-    runAfterFirstFile(phone, () => updateDeal(phone, 'a', () => editedDeal));
+    runAfterFirstFile(dependencies, () => updateDeal(dependencies, 'a', () => editedDeal));
 
-    await restoreBytes(phone, await buildBackup([NEW_VERSION]));
+    await restoreBytes(dependencies, await buildBackup([NEW_VERSION]));
 
-    expect(await readAllDeals(phone)).toEqual([editedDeal]);
+    expect(await readAllDeals(dependencies)).toEqual([editedDeal]);
   });
 
   it('does not sweep a file that awaits its row', async () => {
-    const phone = await createTestDependencies();
-    runAfterFirstFile(phone, () => sweepDealFiles(phone));
+    const dependencies = await createTestDependencies();
+    runAfterFirstFile(dependencies, () => removeAllUnreferencedFiles(dependencies));
 
-    await restoreBytes(phone, await buildBackup([NEW_VERSION]));
+    await restoreBytes(dependencies, await buildBackup([NEW_VERSION]));
 
-    expect(await readStoredData(phone)).toEqual(await readExpectedData([NEW_VERSION]));
+    expect(await readStoredData(dependencies)).toEqual(await readExpectedData([NEW_VERSION]));
   });
 });
 
@@ -143,7 +146,7 @@ describe('an interrupted restore', () => {
     const outcomes = await collectFaultOutcomes(
       mode,
       () => createTestDependencies([OLD_VERSION, LOCAL_DEAL]),
-      (phone) => restoreBytes(phone, archive),
+      (dependencies) => restoreBytes(dependencies, archive),
     );
 
     expect(outcomes.length).toBeGreaterThan(30);
@@ -155,19 +158,19 @@ describe('an interrupted restore', () => {
   it.each(['checking', 'copying', 'saving'] as const)(
     'changes nothing when it is canceled while %s',
     async (stage) => {
-      const phone = await createTestDependencies([OLD_VERSION]);
+      const dependencies = await createTestDependencies([OLD_VERSION]);
       const archive = await buildBackup([NEW_VERSION, OTHER_DEAL]);
 
-      const result = restoreBytes(phone, archive, createCancelingMonitor(stage));
+      const result = restoreBytes(dependencies, archive, createCancelingMonitor(stage));
 
       await expect(result).rejects.toThrow(TaskCanceledError);
-      expect(await readStoredData(phone)).toEqual(await readExpectedData([OLD_VERSION]));
+      expect(await readStoredData(dependencies)).toEqual(await readExpectedData([OLD_VERSION]));
     },
   );
 
   it('reports a disk that fills up during a write, and changes nothing', async () => {
-    const phone = await createTestDependencies([OLD_VERSION]);
-    const { fileStore } = phone;
+    const dependencies = await createTestDependencies([OLD_VERSION]);
+    const { fileStore } = dependencies;
     jest.spyOn(fileStore, 'openForWriting').mockImplementation(async (uri) => ({
       async appendBytes(bytes) {
         fileStore.files.set(uri, bytes.slice(0, 3));
@@ -177,9 +180,9 @@ describe('an interrupted restore', () => {
       async closeFile() {},
     }));
 
-    const result = restoreBytes(phone, await buildBackup([NEW_VERSION]));
+    const result = restoreBytes(dependencies, await buildBackup([NEW_VERSION]));
 
     await expect(result).rejects.toMatchObject({ problem: 'diskFull' });
-    expect(await readStoredData(phone)).toEqual(await readExpectedData([OLD_VERSION]));
+    expect(await readStoredData(dependencies)).toEqual(await readExpectedData([OLD_VERSION]));
   });
 });

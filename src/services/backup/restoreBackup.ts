@@ -14,7 +14,7 @@ import type { Deal } from '../../domain/deal/types';
 import type { Dependencies } from '../dependencies';
 import { runWithReadHandle } from '../export/fileStreams';
 import type { TaskMonitor } from '../export/taskMonitor';
-import { sweepDealFiles } from '../fileCleanup';
+import { removeAllUnreferencedFiles } from '../fileCleanup';
 import { logHandledError } from '../logHandledError';
 
 /** Plans the restore, and refuses it when the disk cannot hold what it writes. */
@@ -94,6 +94,6 @@ export async function restoreBackup(
     });
   } finally {
     // Removes the replaced files, or the extracted ones after a failure. Each launch repeats it.
-    await sweepDealFiles(dependencies).catch(logHandledError);
+    await removeAllUnreferencedFiles(dependencies).catch(logHandledError);
   }
 }

@@ -20,32 +20,35 @@ const PHOTO_PATH = `deals/${DEAL_ID}/title-photo.jpg`;
 /** Data descriptor, local header, directory header, and the three kinds of end record. */
 const ZIP_SIGNATURES = ['504b0708', '504b0304', '504b0102', '504b0606', '504b0607', '504b0506'];
 
-async function createPhoneWithPhoto(photoBytes: Uint8Array): Promise<TestDependencies> {
-  const phone = await createTestDependencies([buildDeal({ titlePhotoPath: PHOTO_PATH })]);
-  await phone.fileStore.writeFile(phone.fileStore.getDocumentUri(PHOTO_PATH), photoBytes);
-  return phone;
+async function createDependenciesWithPhoto(photoBytes: Uint8Array): Promise<TestDependencies> {
+  const dependencies = await createTestDependencies([buildDeal({ titlePhotoPath: PHOTO_PATH })]);
+  await dependencies.fileStore.writeFile(
+    dependencies.fileStore.getDocumentUri(PHOTO_PATH),
+    photoBytes,
+  );
+  return dependencies;
 }
 
-async function restoreOnNewPhone(archive: Uint8Array): Promise<TestDependencies> {
-  const newPhone = await createTestDependencies();
-  await restoreBytes(newPhone, archive);
-  return newPhone;
+async function restoreIntoEmptyApp(archive: Uint8Array): Promise<TestDependencies> {
+  const targetDependencies = await createTestDependencies();
+  await restoreBytes(targetDependencies, archive);
+  return targetDependencies;
 }
 
-async function expectRoundTrip(phone: TestDependencies): Promise<void> {
-  const newPhone = await restoreOnNewPhone(await createBackupBytes(phone));
-  expect(await readStoredData(newPhone)).toEqual(await readStoredData(phone));
+async function expectRoundTrip(dependencies: TestDependencies): Promise<void> {
+  const targetDependencies = await restoreIntoEmptyApp(await createBackupBytes(dependencies));
+  expect(await readStoredData(targetDependencies)).toEqual(await readStoredData(dependencies));
 }
 
 describe('a backup restored on a new phone', () => {
   it('keeps a photo that contains every ZIP signature', async () => {
     const hex = ZIP_SIGNATURES.map((signature) => signature + '00'.repeat(60)).join('');
 
-    await expectRoundTrip(await createPhoneWithPhoto(Buffer.from(hex, 'hex')));
+    await expectRoundTrip(await createDependenciesWithPhoto(Buffer.from(hex, 'hex')));
   });
 
   it.each([0, CHUNK_BYTES, 2 * CHUNK_BYTES + 1])('keeps a photo of %i bytes', async (byteCount) => {
-    await expectRoundTrip(await createPhoneWithPhoto(randomBytes(byteCount)));
+    await expectRoundTrip(await createDependenciesWithPhoto(randomBytes(byteCount)));
   });
 
   it('keeps an empty draft', async () => {
@@ -65,9 +68,13 @@ describe('a backup restored on a new phone', () => {
 
     await fc.assert(
       fc.asyncProperty(typedValues, async (values) => {
-        const phone = await createTestDependencies();
-        await saveDealForm(phone, DEAL_ID, setFieldValues(createDealForm(buildDeal()), values));
-        await expectRoundTrip(phone);
+        const dependencies = await createTestDependencies();
+        await saveDealForm(
+          dependencies,
+          DEAL_ID,
+          setFieldValues(createDealForm(buildDeal()), values),
+        );
+        await expectRoundTrip(dependencies);
       }),
       { numRuns: 30 },
     );
@@ -75,23 +82,27 @@ describe('a backup restored on a new phone', () => {
 
   it('keeps a completed deal whose PDF file was missing, and rebuilds it on demand', async () => {
     const deal = buildCompletedDeal();
-    const phone = await createTestDependencies([deal]);
-    await phone.fileStore.deleteFile(phone.fileStore.getDocumentUri(deal.pdfPath));
-    const newPhone = await restoreOnNewPhone(await createBackupBytes(phone));
+    const dependencies = await createTestDependencies([deal]);
+    await dependencies.fileStore.deleteFile(dependencies.fileStore.getDocumentUri(deal.pdfPath));
+    const targetDependencies = await restoreIntoEmptyApp(await createBackupBytes(dependencies));
 
-    const { pdfUri } = await ensureCurrentPdf(newPhone, DEAL_ID);
+    const { pdfUri } = await ensureCurrentPdf(targetDependencies, DEAL_ID);
 
-    expect(Buffer.from(await newPhone.fileStore.readBytes(pdfUri)).toString()).toContain('$3,850');
+    expect(Buffer.from(await targetDependencies.fileStore.readBytes(pdfUri)).toString()).toContain(
+      '$3,850',
+    );
   });
 
   it('is the same after it was extracted and zipped again with compression', async () => {
-    const phone = await createPhoneWithPhoto(Buffer.from(randomBytes(200_000).toString('hex')));
-    const archive = editArchive(await createBackupBytes(phone), (entries) => {
+    const dependencies = await createDependenciesWithPhoto(
+      Buffer.from(randomBytes(200_000).toString('hex')),
+    );
+    const archive = editArchive(await createBackupBytes(dependencies), (entries) => {
       entries['.DS_Store'] = new Uint8Array(8);
     });
 
-    const newPhone = await restoreOnNewPhone(archive);
+    const targetDependencies = await restoreIntoEmptyApp(archive);
 
-    expect(await readStoredData(newPhone)).toEqual(await readStoredData(phone));
+    expect(await readStoredData(targetDependencies)).toEqual(await readStoredData(dependencies));
   });
 });

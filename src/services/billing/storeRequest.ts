@@ -2,7 +2,7 @@ import { BillingError, type BillingErrorReason } from '../../domain/billing/bill
 import type { Entitlement } from '../../domain/billing/entitlement';
 import { logHandledError } from '../logHandledError';
 
-export const STORE_TIMEOUT_MS = 20_000;
+const STORE_TIMEOUT_MS = 20_000;
 
 /** `failed` is an error outside the store, such as a failed write of the entitlement cache. */
 export type StoreFailure = BillingErrorReason | 'timeout' | 'failed';

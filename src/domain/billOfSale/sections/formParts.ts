@@ -14,7 +14,7 @@ import { createText, type TextVariant } from '../layout/textBlocks';
 import { formatSignerName, ROLE_LABELS } from '../printedValues';
 
 export const COLUMN_GAP = { gapPx: 40 };
-export const EMPTY_BLOCK = createStack([]);
+const EMPTY_BLOCK = createStack([]);
 
 const PARTY_ROWS: readonly (readonly PartyRole[])[] = [
   ['seller', 'buyer'],
