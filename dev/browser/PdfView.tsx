@@ -29,7 +29,7 @@ async function renderPage(uri: string, pageIndex: number) {
 }
 
 /** A double click stands in for the pinch gesture. */
-export function BrowserPdfView({ uri, pageIndex, onLoad, onError }: PdfViewProps) {
+export function BrowserPdfView({ uri, pageIndex, onLoad, onZoomChange, onError }: PdfViewProps) {
   const [pageImageUri, setPageImageUri] = useState<string>();
   const [isZoomed, setIsZoomed] = useState(false);
   const reportLoad = useEffectEvent(onLoad);
@@ -52,10 +52,15 @@ export function BrowserPdfView({ uri, pageIndex, onLoad, onError }: PdfViewProps
     };
   }, [uri, pageIndex]);
 
+  function toggleZoom() {
+    setIsZoomed(!isZoomed);
+    onZoomChange(!isZoomed);
+  }
+
   return (
     <div
       style={{ position: 'absolute', inset: 0, overflow: isZoomed ? 'auto' : 'hidden' }}
-      onDoubleClick={() => setIsZoomed(!isZoomed)}
+      onDoubleClick={toggleZoom}
     >
       <img
         src={pageImageUri}

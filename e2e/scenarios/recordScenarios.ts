@@ -23,6 +23,9 @@ export const visitSalesHistory: Scenario = async (app, inspectState) => {
   await inspectState('detail-outdated', t.detail.outdatedAfterSigningMessage);
   await app.pressButton(t.signing.signAgain);
   await inspectState('signatures-outdated', t.signing.states.outdated);
+  await app.pressButton(t.signing.createPdf);
+  await inspectState('signatures-confirm-outdated', t.signing.createAnyway);
+  await app.pressButton(t.signing.signAgain);
   await app.pressButton(t.common.close);
   await app.pressButton(t.detail.editSection(t.deal.sections.sale));
   await app.fillField(t.deal.fields.salePrice, '9100');
@@ -43,6 +46,12 @@ export const visitTaxReport: Scenario = async (app, inspectState) => {
   await inspectState('report', t.report.title);
   await app.pressButton(new RegExp([1, 2, 3, 4].map(t.report.uncostedCount).join('|')));
   await inspectState('report-missing-costs', t.report.uncostedTitle);
+  await app.pressRow('$');
+  await app.fillField(t.report.purchaseCost, '95000');
+  await app.pressButton(t.common.save);
+  await app.expectText(t.report.uncostedTitle);
+  await app.pressButton(t.common.back);
+  await inspectState('report-loss', t.report.loss);
 };
 
 export const visitBackupAndRestore: Scenario = async (app, inspectState) => {

@@ -30,6 +30,12 @@ export const visitSettingsAndLegal: Scenario = async (app, inspectState) => {
   await inspectState('settings', t.settings.profile);
   await app.pressRow(t.settings.language);
   await inspectState('settings-language', t.settings.languageNote);
+
+  await page.goto('/');
+  await app.skipScan();
+  await inspectState('review-fill-from-profile', t.review.fillFromProfile);
+  await app.fillParty('seller', { name: 'Thomas Minh' });
+  await inspectState('review-other-seller', t.review.replaceWithProfile);
 };
 
 export const visitPaywall: Scenario = async (app, inspectState) => {

@@ -8,10 +8,12 @@ export interface PdfViewProps {
   uri: string;
   pageIndex: number;
   onLoad(pageCount: number): void;
+  /** A zoomed page pans in its own scroll view, so an enclosing one must stop scrolling. */
+  onZoomChange(isZoomed: boolean): void;
   onError(error: unknown): void;
 }
 
-export function DevicePdfView({ uri, pageIndex, onLoad, onError }: PdfViewProps) {
+export function DevicePdfView({ uri, pageIndex, onLoad, onZoomChange, onError }: PdfViewProps) {
   function reportPageCount() {
     PdfUtil.getPageCount(uri).then(onLoad, onError);
   }
@@ -22,6 +24,8 @@ export function DevicePdfView({ uri, pageIndex, onLoad, onError }: PdfViewProps)
       page={pageIndex}
       maximumZoom={MAX_ZOOM}
       onLoadComplete={reportPageCount}
+      onZoomIn={() => onZoomChange(true)}
+      onZoomReset={() => onZoomChange(false)}
       onError={({ message }) => onError(new Error(message))}
     />
   );

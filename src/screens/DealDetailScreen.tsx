@@ -2,15 +2,16 @@ import { router } from 'expo-router';
 
 import { NotFoundScreen } from './NotFoundScreen';
 import { PendingScreen } from './PendingScreen';
+import { PdfStatusNotice } from '../components/deal/PdfStatusNotice';
 import { PhotoLink } from '../components/deal/PhotoLink';
 import { DealHeadline } from '../components/detail/DealHeadline';
 import { DealMenu } from '../components/detail/DealMenu';
-import { PdfStatusNotice } from '../components/detail/PdfStatusNotice';
 import { PartyCard, SaleCard, VehicleCard } from '../components/detail/SectionCards';
 import { CostsCard } from '../components/records/CostsCard';
 import { Button, Columns, ScreenHeader, ScrollScreen } from '../components/ui';
 import { PHOTO_KINDS } from '../domain/deal/dealFiles';
-import { getResumePath } from '../hooks/navigation';
+import { findRoleToSign, findUnsignedRole } from '../domain/deal/signingState';
+import { getEditorPath, getResumePath } from '../hooks/navigation';
 import { useDeal, useRouteDealId } from '../hooks/useDeal';
 import { usePdfActions } from '../hooks/usePdfActions';
 import { useTranslations } from '../hooks/useTranslations';
@@ -44,7 +45,16 @@ export function DealDetailScreen() {
       <DealHeadline deal={deal} />
       {isCompleted && (
         <>
-          <PdfStatusNotice deal={deal} />
+          <PdfStatusNotice deal={deal}>
+            {findRoleToSign(deal) && (
+              <Button
+                label={findUnsignedRole(deal) ? t.signing.signNow : t.signing.signAgain}
+                variant="warning"
+                isCompact
+                onPress={() => router.navigate(getEditorPath(dealId, 'signatures'))}
+              />
+            )}
+          </PdfStatusNotice>
           <Columns>
             <Button
               label={t.detail.viewPdf}

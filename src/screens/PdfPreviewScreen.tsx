@@ -1,3 +1,6 @@
+import { useState } from 'react';
+
+import { PdfStatusNotice } from '../components/deal/PdfStatusNotice';
 import { NextSteps } from '../components/guidance/NextSteps';
 import { PdfPages } from '../components/preview/PdfPages';
 import {
@@ -24,6 +27,7 @@ export function PdfPreviewScreen() {
   const dealId = useRouteDealId();
   const { pdfQuery, editAction } = usePdfPreview(dealId);
   const { shareAction, printAction } = usePdfActions(dealId);
+  const [isZoomed, setIsZoomed] = useState(false);
 
   const header = (
     <ScreenHeader
@@ -78,14 +82,9 @@ export function PdfPreviewScreen() {
   );
 
   return (
-    <ScrollScreen header={header} footer={footer}>
+    <ScrollScreen header={header} footer={footer} isScrollEnabled={!isZoomed}>
       {findRoleToSign(deal) ? (
-        <Notice
-          tone="warning"
-          icon="alert-circle"
-          title={t.detail.changedTitle}
-          message={t.detail.changedMessage}
-        />
+        <PdfStatusNotice deal={deal} />
       ) : (
         <Notice
           tone="success"
@@ -96,6 +95,7 @@ export function PdfPreviewScreen() {
       )}
       <PdfPages
         uri={pdfUri}
+        onZoomChange={setIsZoomed}
         accessibilityLabel={`${t.preview.title}, ${formatVehicleName(deal.vehicle)}`}
       />
       <NextSteps saleState={deal.saleState} saleDate={deal.saleDate} />

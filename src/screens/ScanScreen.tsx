@@ -1,5 +1,4 @@
 import { EditorScreen } from '../components/editor/EditorScreen';
-import { FreeLimitNotice } from '../components/paywall/FreeLimitNotice';
 import { CameraDeniedNotice } from '../components/scan/CameraDeniedNotice';
 import { ScanPanel } from '../components/scan/ScanPanel';
 import { ScanTips } from '../components/scan/ScanTips';
@@ -49,7 +48,6 @@ export function ScanScreen() {
           message={t.scan.retryOrType}
         />
       )}
-      <FreeLimitNotice />
       <ScanPanel attempt={attempt} />
       <ScanTips />
     </EditorScreen>

@@ -1,9 +1,10 @@
 import { createStore, type StoreApi } from 'zustand';
 
+import { formatIsoDate } from '../domain/calendarDate';
 import type { Deal, PartyRole } from '../domain/deal/types';
 import type { FormBlocker } from '../domain/form/formBlockers';
 import { createDealForm, formatFieldInput } from '../domain/form/formConversion';
-import { setFieldValues } from '../domain/form/formEdits';
+import { applyDefaultSaleDate, setFieldValues } from '../domain/form/formEdits';
 import type { DealForm, FieldName, FormStep } from '../domain/form/formFields';
 
 export type DealSection = 'vehicle' | 'sale' | PartyRole;
@@ -35,11 +36,12 @@ export function hasUnsavedChanges(state: DealEditorState): boolean {
 }
 
 export function createDealEditorStore(deal: Deal): DealEditorStore {
-  const initialForm = createDealForm(deal);
+  const savedForm = createDealForm(deal);
+  const isUnsigned = Object.keys(deal.signatures).length === 0;
   return createStore<DealEditorState>((set, get) => ({
     deal,
-    form: initialForm,
-    savedForm: initialForm,
+    form: isUnsigned ? applyDefaultSaleDate(savedForm, formatIsoDate(new Date())) : savedForm,
+    savedForm,
     editingField: null,
     submittedSteps: [],
     scrollTarget: null,

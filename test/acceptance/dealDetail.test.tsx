@@ -122,3 +122,13 @@ it('deletes the deal with its files and shared copies', async () => {
   expect(screen.getByText('No deals yet')).toBeOnTheScreen();
   expect([...dependencies.fileStore.files.keys()]).toEqual([]);
 });
+
+it('says that a party who was added later has not signed', async () => {
+  await pressButton('Edit buyer');
+  await pressButton('Add second buyer');
+  await fillField('Second buyer name', 'Ana Peña');
+
+  await pressButton('Save');
+
+  expect(screen.getByText("The second buyer hasn't signed")).toBeOnTheScreen();
+});

@@ -2,6 +2,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { AppState } from 'react-native';
 
+import { FREE_PDF_LIMIT } from '../../src/domain/billing/freeTier';
+import { formatIsoDate } from '../../src/domain/calendarDate';
+import { recordFirstPdf } from '../../src/services/billing/pdfAllowance';
+import { buildDeal } from '../builders';
 import { advanceToSaleDetails, advanceToSignatures, skipScan } from '../dealFlow';
 import { readAllDeals } from '../faultInjection';
 import { advanceTime, fillField, pressButton } from '../interactions';
@@ -108,4 +112,34 @@ describe('when the database cannot be written', () => {
 
     expect(screen.getByRole('button', { name: 'Keep editing' })).toBeOnTheScreen();
   });
+});
+
+describe('the sale date of a draft that is resumed on a later day', () => {
+  const DRAFT = buildDeal({ saleDate: '2025-11-08' });
+  const initialUrl = `/edit/${DRAFT.id}/signatures`;
+
+  it('becomes today when it was the default', async () => {
+    const dependencies = await renderApp({ deals: [DRAFT], initialUrl });
+
+    expect(await readAllDeals(dependencies)).toMatchObject([
+      { saleDate: formatIsoDate(new Date()) },
+    ]);
+  });
+
+  it('stays when the user chose it', async () => {
+    const formMetadata = { ...DRAFT.formMetadata, fieldSources: { saleDate: 'manual' as const } };
+
+    await renderApp({ deals: [{ ...DRAFT, formMetadata }], initialUrl });
+
+    expect(screen.getByText('Nov 8, 2025')).toBeOnTheScreen();
+  });
+});
+
+it('says on a resumed draft that no free PDF is left', async () => {
+  const dependencies = await renderApp({ deals: [buildDeal()] });
+  for (let count = 0; count < FREE_PDF_LIMIT; count++) await recordFirstPdf(dependencies);
+
+  await resumeAfterRestart(dependencies);
+
+  expect(screen.getByText('No free PDFs left')).toBeOnTheScreen();
 });

@@ -2,7 +2,14 @@ import { screen } from '@testing-library/react-native';
 
 import { scanTitlePhoto, skipScan, startDeal } from '../dealFlow';
 import { readAllDeals } from '../faultInjection';
-import { expectScreenTitle, fillField, getFieldFrame, pressButton } from '../interactions';
+import {
+  advanceTime,
+  delayMethod,
+  expectScreenTitle,
+  fillField,
+  getFieldFrame,
+  pressButton,
+} from '../interactions';
 import { renderApp, restartApp } from '../renderApp';
 
 const VIN = '1HGCM82633A004352';
@@ -137,4 +144,28 @@ it('opens an empty Review after "Skip scan"', async () => {
 
   expectScreenTitle('Review fields');
   expect(screen.queryByDisplayValue(/./)).toBeNull();
+});
+
+it('keeps the first photo when a retake is unreadable', async () => {
+  const dependencies = await renderApp();
+  await scanTitlePhoto();
+  const [{ titlePhotoPath }] = await readAllDeals(dependencies);
+  await pressButton('Back');
+  dependencies.titleReader.textBlocks = [];
+  await pressButton('Take photo');
+
+  await pressButton('Type the fields');
+
+  expect(await readAllDeals(dependencies)).toMatchObject([{ titlePhotoPath }]);
+});
+
+it('stores no draft when Scan is closed while the title is being read', async () => {
+  const dependencies = await renderApp();
+  delayMethod(dependencies.titleReader, 'recognizeText', 2000);
+  await scanTitlePhoto();
+
+  await pressButton('Close');
+  await advanceTime(2000);
+
+  expect(await readAllDeals(dependencies)).toEqual([]);
 });

@@ -11,7 +11,13 @@ import {
 } from '../dealFlow';
 import { drawSignature } from '../drawSignature';
 import { readAllDeals } from '../faultInjection';
-import { expectScreenTitle, pressButton } from '../interactions';
+import {
+  advanceTime,
+  delayMethod,
+  expectScreenTitle,
+  fillField,
+  pressButton,
+} from '../interactions';
 import { renderApp } from '../renderApp';
 import { BLANK_PNG } from '../signatureImages';
 
@@ -135,7 +141,35 @@ describe('Create PDF', () => {
 
     await pressButton('Create PDF');
 
-    expect(screen.getByText('The buyer must sign before the PDF is created')).toBeOnTheScreen();
+    expect(screen.getByText('The buyer must sign and confirm it below first')).toBeOnTheScreen();
+  });
+
+  it('asks before it prints a signature that predates a change', async () => {
+    const deal = { ...buildSignedDeal(), salePrice: 370_000 };
+    const dependencies = await renderApp({ deals: [deal], initialUrl: SIGNATURES_URL });
+
+    await pressButton('Create PDF');
+    expect(await readAllDeals(dependencies)).toEqual([deal]);
+
+    await pressButton('Create PDF anyway');
+    expect(getPreviewedHtml(dependencies)).toContain('Sale price was $3,850.00 when signed');
+  });
+
+  it('stops autosaving when the deal completes after the user went back', async () => {
+    const dependencies = await renderApp({
+      deals: [buildSignedDeal()],
+      initialUrl: SIGNATURES_URL,
+    });
+    delayMethod(dependencies.pdfPrinter, 'renderPdf', 2000);
+    await pressButton('Create PDF');
+    await pressButton('Back');
+    await advanceTime(2000);
+
+    await fillField('Price', '2');
+
+    expect(await readAllDeals(dependencies)).toMatchObject([
+      { status: 'completed', salePrice: 385_000 },
+    ]);
   });
 
   it('opens the screen of the first missing field', async () => {

@@ -1,8 +1,11 @@
+import { useNavigation } from 'expo-router';
 import { useCallback, useRef, type PropsWithChildren, type ReactNode } from 'react';
 import type { View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
+import { useDealEditor } from '../../contexts/DealEditorContext';
 import type { EditorStep } from '../../hooks/navigation';
+import { FreeLimitNotice } from '../paywall/FreeLimitNotice';
 import { ScrollScreen } from '../ui';
 import { EditorHeader } from './EditorHeader';
 import { ScrollToViewContext } from './ScrollAnchor';
@@ -25,6 +28,9 @@ export function EditorScreen({
 }: PropsWithChildren<EditorScreenProps>) {
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<View>(null);
+  // A resumed or duplicated deal starts on a later step than Scan.
+  const isEntryStep = useNavigation().getState()?.routes[0]?.name === step;
+  const isCompleted = useDealEditor((state) => state.deal.status === 'completed');
 
   const scrollToView = useCallback((view: View) => {
     if (!contentRef.current) return;
@@ -40,6 +46,7 @@ export function EditorScreen({
       scrollViewRef={scrollViewRef}
       contentRef={contentRef}
     >
+      {isEntryStep && !isCompleted && <FreeLimitNotice />}
       <ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext>
     </ScrollScreen>
   );

@@ -9,7 +9,13 @@ import { IconButton, Notice, Text } from '../ui';
 
 const LETTER_ASPECT_RATIO = 8.5 / 11;
 
-export function PdfPages({ uri, accessibilityLabel }: { uri: string; accessibilityLabel: string }) {
+interface PdfPagesProps {
+  uri: string;
+  accessibilityLabel: string;
+  onZoomChange: (isZoomed: boolean) => void;
+}
+
+export function PdfPages({ uri, accessibilityLabel, onZoomChange }: PdfPagesProps) {
   const t = useTranslations();
   const { PdfView } = useDependencies();
   const [pageIndex, setPageIndex] = useState(0);
@@ -35,7 +41,13 @@ export function PdfPages({ uri, accessibilityLabel }: { uri: string; accessibili
         aria-label={`${accessibilityLabel}, ${pageNumber}`}
         style={styles.page}
       >
-        <PdfView uri={uri} pageIndex={pageIndex} onLoad={setPageCount} onError={handleError} />
+        <PdfView
+          uri={uri}
+          pageIndex={pageIndex}
+          onLoad={setPageCount}
+          onZoomChange={onZoomChange}
+          onError={handleError}
+        />
       </View>
       <View style={styles.pager}>
         {pageCount > 1 && (

@@ -5,6 +5,7 @@ import type { DealTerms } from '../../domain/deal/types';
 import { formatPrice } from '../../domain/money';
 import { useColors } from '../../hooks/useColors';
 import { useTranslations } from '../../hooks/useTranslations';
+import { formatDate } from '../../i18n/formatDate';
 import { formatOdometer, formatSalePrice } from '../../i18n/formatDeal';
 import { radius, spacing } from '../../theme/spacing';
 import { DetailRow, Notice } from '../ui';
@@ -24,6 +25,7 @@ export function TermsSummary({ terms }: { terms: DealTerms }) {
         <DetailRow label={t.deal.fields.vin} value={vehicle.vin} valueVariant="mono" />
         <DetailRow label={t.deal.fields.odometer} value={formatOdometer(t, vehicle)} />
         <DetailRow label={t.deal.fields.salePrice} value={priceText} />
+        <DetailRow label={t.deal.fields.saleDate} value={formatDate(t, terms.saleDate)} />
         <DetailRow label={t.signing.terms} value={t.signing.asIs} />
         <DetailRow label={t.deal.fields.notes} value={notes} />
       </View>

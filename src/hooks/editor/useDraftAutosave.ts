@@ -38,7 +38,8 @@ export function useDraftAutosave(): () => Promise<boolean> {
   }, [queryClient, saveForm, showToast, store, t]);
 
   useEffect(() => {
-    let timeoutId: ReturnType<typeof setTimeout> | undefined;
+    // Opening a draft can already have moved its sale date.
+    let timeoutId = setTimeout(saveDraft);
     const unsubscribeFromStore = store.subscribe((state, previousState) => {
       if (state.form === previousState.form) return;
       clearTimeout(timeoutId);

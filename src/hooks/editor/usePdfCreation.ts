@@ -1,42 +1,34 @@
 import { router, useNavigation } from 'expo-router';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 
+import { useSaveForm } from './useSaveForm';
+import { useDealEditorStore } from '../../contexts/DealEditorContext';
 import { useDependencies } from '../../contexts/DependenciesContext';
-import { findUnsignedRole } from '../../domain/deal/signingState';
-import type { PartyRole } from '../../domain/deal/types';
 import { createDealPdf } from '../../services/createDealPdf';
-import { playErrorHaptic, playSuccessHaptic } from '../haptics';
+import { loadDeal } from '../../services/dealStorage';
+import { playSuccessHaptic } from '../haptics';
 import { useAction } from '../useAction';
 import { useTranslations } from '../useTranslations';
-import { useFormValidation } from './useFormValidation';
-import { useSaveForm } from './useSaveForm';
 
-/** The Create PDF action. `onMissingSignature` receives the first party who has not signed. */
-export function usePdfCreation(onMissingSignature: (role: PartyRole) => void) {
+/** Creates the PDF of a valid, signed deal and opens it, by way of the Paywall when needed. */
+export function usePdfCreation() {
   const t = useTranslations();
   const navigation = useNavigation();
+  const store = useDealEditorStore();
   const dependencies = useDependencies();
-  const validateForm = useFormValidation();
   const { saveChanges } = useSaveForm();
-  const [missingRole, setMissingRole] = useState<PartyRole>();
   const isPaywallOpenRef = useRef(false);
 
   const createAction = useAction(async (trigger: 'tap' | 'paywallClosed') => {
-    if (!validateForm()) return;
-    const deal = await saveChanges();
-    const unsignedRole = findUnsignedRole(deal);
-    setMissingRole(unsignedRole);
-    if (unsignedRole) {
-      playErrorHaptic();
-      onMissingSignature(unsignedRole);
-      return;
-    }
-
-    const result = await createDealPdf(dependencies, deal.id);
+    const { id } = await saveChanges();
+    const result = await createDealPdf(dependencies, id);
+    // The user may have gone back to the form, which must stop autosaving a completed deal.
+    store.setState({ deal: await loadDeal(dependencies, id) });
     if (!navigation.isFocused()) return;
+
     if (result === 'completed') {
       playSuccessHaptic();
-      router.replace(`/deals/${deal.id}/pdf`);
+      router.replace(`/deals/${id}/pdf`);
     } else if (trigger === 'tap') {
       isPaywallOpenRef.current = true;
       router.push('/paywall?origin=pdf');
@@ -51,9 +43,5 @@ export function usePdfCreation(onMissingSignature: (role: PartyRole) => void) {
   });
   useEffect(() => navigation.addListener('focus', () => resumeAfterPaywall()), [navigation]);
 
-  return {
-    missingRole,
-    isCreatingPdf: createAction.isRunning,
-    createPdf: () => createAction.start('tap'),
-  };
+  return { isCreatingPdf: createAction.isRunning, createPdf: () => createAction.start('tap') };
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from 'expo-router';
 import { useState } from 'react';
 
 import { useDealEditorStore } from '../../contexts/DealEditorContext';
@@ -20,6 +21,7 @@ export interface ScanAttempt {
 
 export function useTitleScan() {
   const t = useTranslations();
+  const navigation = useNavigation();
   const store = useDealEditorStore();
   const dependencies = useDependencies();
   const { saveForm } = useSaveForm();
@@ -44,6 +46,10 @@ export function useTitleScan() {
 
     setAttempt({ photoUri, status: 'reading' });
     const scan = await scanTitle(dependencies, photoUri);
+    if (!navigation.isFocused()) {
+      setAttempt(null);
+      return;
+    }
     if (scan.kind !== 'read') {
       setAttempt({ photoUri, status: scan.kind });
       return;
@@ -52,11 +58,14 @@ export function useTitleScan() {
     await openReviewWithPhoto(photoUri);
   }, t.errors.photoFailed);
 
-  // An unreadable photo is kept: the user can type from it and crop the signature from it.
-  const skipAction = useAction(
-    async () => (attempt ? openReviewWithPhoto(attempt.photoUri) : openNextStep()),
-    t.errors.photoFailed,
-  );
+  // An unreadable photo still serves for typing and cropping, unless the deal has one already.
+  const skipAction = useAction(async () => {
+    if (attempt && store.getState().deal.titlePhotoPath === null) {
+      await openReviewWithPhoto(attempt.photoUri);
+    } else {
+      openNextStep();
+    }
+  }, t.errors.photoFailed);
 
   return { attempt, isCameraDenied, scanAction, skipAction };
 }

@@ -10,6 +10,8 @@ export const detail = {
   outdatedMessage: 'It is rebuilt the next time you view, share or print it.',
   outdatedAfterSigningMessage:
     'The deal changed after signing. The next PDF has the new details and says so.',
+  unsignedTitle: (role: string) => `The ${role.toLowerCase()} hasn't signed`,
+  unsignedMessage: 'The PDF has a blank line for that signature until they do.',
   changedTitle: 'Changed after signing',
   changedMessage: 'The PDF says what changed. New signatures remove that statement.',
   signatureSources: {

@@ -39,7 +39,7 @@ export const review = {
       confirm: 'It is correct',
     },
     exemptionNotByAge: {
-      title: 'Is it a trailer, or rated over 16,000 lb?',
+      title: 'Is it a trailer, or rated over 16,000\u00a0lb?',
       message:
         'This vehicle is too new to be exempt by age. Otherwise federal law requires its mileage.',
       fix: 'No, state mileage',

@@ -2,10 +2,13 @@ export const signing = {
   title: 'Signatures',
   createPdf: 'Create PDF',
   states: { unsigned: 'Not signed', signed: 'Signed', outdated: 'Terms changed' },
+  outdatedMessage:
+    'The details changed after someone signed. Unless they sign again and tap Accept, the PDF keeps the earlier signature and says what changed.',
+  createAnyway: 'Create PDF anyway',
   signNow: 'Sign now',
   signAgain: 'Sign again',
   signatureRequired: (role: string) =>
-    `The ${role.toLowerCase()} must sign before the PDF is created`,
+    `The ${role.toLowerCase()} must sign and confirm it below first`,
   padInstructions: 'Check the details, then sign.',
   padLabel: (name: string) => `Signature pad for ${name}`,
   clear: 'Clear',

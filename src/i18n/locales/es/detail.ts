@@ -12,6 +12,8 @@ export const detail: typeof englishDetail = {
   outdatedMessage: 'Se creará de nuevo la próxima vez que lo vea, comparta o imprima.',
   outdatedAfterSigningMessage:
     'La venta cambió después de firmar. El próximo PDF tendrá los datos nuevos y lo indicará.',
+  unsignedTitle: (role) => `El ${role.toLowerCase()} no ha firmado`,
+  unsignedMessage: 'Hasta que firme, el PDF tiene una línea en blanco para su firma.',
   changedTitle: 'Cambió después de firmar',
   changedMessage: 'El PDF indica qué cambió. Con firmas nuevas se quita ese aviso.',
   signatureSources: {

@@ -8,7 +8,7 @@ export const home: typeof englishHome = {
   emptyMessage: 'Tome una foto del título y obtenga una carta de venta firmada, junto al auto.',
   scanTitle: 'Escanear un título',
   offlineNote: 'Funciona sin señal. Todo queda en este teléfono.',
-  search: 'Buscar VIN, comprador o marca',
+  search: 'VIN, comprador o marca',
   clearSearch: 'Borrar búsqueda',
   yearFilter: 'Año de venta',
   allYears: 'Todos',

@@ -23,7 +23,7 @@ export const paywall: typeof englishPaywall = {
       subscribe: (priceText) => `Suscribirse por ${priceText} al mes`,
     },
   },
-  savings: (percent) => `Ahorra ${percent}%`,
+  savings: (percent) => `Ahorre ${percent}%`,
   loadingPrices: 'Consultando los precios en la tienda…',
   subscribe: 'Suscribirse',
   purchasing: 'Esperando a la tienda…',
@@ -56,7 +56,8 @@ export const paywall: typeof englishPaywall = {
     purchaseCanceled: { title: 'Compra cancelada', message: 'No se hizo ningún cobro.' },
     pending: {
       title: 'Esperando la aprobación',
-      message: 'Pro se activa solo cuando se apruebe el pago. Puede cerrar esta pantalla.',
+      message:
+        'Pro se activa automáticamente cuando se apruebe el pago. Puede cerrar esta pantalla.',
     },
     expired: {
       title: 'Esa suscripción venció',

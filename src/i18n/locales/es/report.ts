@@ -14,7 +14,7 @@ export const report: typeof englishReport = {
   chart: 'Ingresos por mes',
   previousMonth: 'Mes anterior',
   nextMonth: 'Mes siguiente',
-  costedSales: 'Ventas con costo registrado',
+  costedSales: 'Ventas con costo',
   purchaseCost: 'Costo de compra',
   repairsAndFees: 'Reparaciones y cargos',
   profit: 'Ganancia',

@@ -2,7 +2,7 @@ import type { review as englishReview } from '../en/review';
 
 export const review: typeof englishReview = {
   title: 'Revisar datos',
-  filledCount: (count) => (count === 1 ? '1 dato completado' : `${count} datos completados`),
+  filledCount: (count) => (count === 1 ? '1 dato leído' : `${count} datos leídos`),
   comparePhoto: 'Compare con la foto del título',
   vinMatches: (vehicleName) => `Corresponde a un ${vehicleName}`,
   vinDisagrees: (vehicleName) =>
@@ -42,7 +42,7 @@ export const review: typeof englishReview = {
       confirm: 'Es correcta',
     },
     exemptionNotByAge: {
-      title: '¿Es un remolque o supera las 16,000 lb?',
+      title: '¿Es un remolque o supera las 16,000\u00a0lb?',
       message:
         'Es muy nuevo para estar exento por antigüedad. Si no, la ley federal exige su millaje.',
       fix: 'No, declararlo',

@@ -4,9 +4,12 @@ export const signing: typeof englishSigning = {
   title: 'Firmas',
   createPdf: 'Crear PDF',
   states: { unsigned: 'Sin firmar', signed: 'Firmado', outdated: 'Hubo cambios' },
+  outdatedMessage:
+    'Los datos cambiaron después de una firma. Si esa persona no firma de nuevo y toca Aceptar, el PDF conserva la firma anterior e indica qué cambió.',
+  createAnyway: 'Crear el PDF así',
   signNow: 'Firmar ahora',
   signAgain: 'Firmar de nuevo',
-  signatureRequired: (role) => `El ${role.toLowerCase()} debe firmar antes de crear el PDF`,
+  signatureRequired: (role) => `El ${role.toLowerCase()} primero debe firmar y confirmarlo abajo`,
   padInstructions: 'Revise los datos y firme.',
   padLabel: (name) => `Espacio para la firma de ${name}`,
   clear: 'Borrar',
