@@ -119,11 +119,14 @@ describe('names', () => {
   });
 
   it.each([
-    ['HAWTHORNE GAIL & DEREK', 'HAWTHORNE GAIL', 'HAWTHORNE DEREK'],
     ['VAN DYKE, GAIL M OR DEREK T', 'VAN DYKE, GAIL M', 'VAN DYKE, DEREK T'],
     ['JANE Q & JOHN DOE JR', 'JANE Q DOE', 'JOHN DOE JR'],
   ])('gives both co-owners the surname in %s', (line, sellerName, coSellerName) => {
     expect(parseTitleText(['OWNER', line])).toStrictEqual({ sellerName, coSellerName });
+  });
+
+  it('does not guess which word is the surname', () => {
+    expect(parseTitleText(['OWNER', 'JANE DOE & JOHN']).coSellerName).toBe('JOHN');
   });
 
   it.each([

@@ -90,7 +90,7 @@ export function isNameLine(text: string): boolean {
     : key.length >= MIN_JOINED_NAME_LENGTH;
 }
 
-/** Repeats a surname that is printed once: `JANE & JOHN DOE`, or `DOE JANE & JOHN`. */
+/** Repeats a surname that is printed once: `JANE & JOHN DOE`, or `DOE, JANE & JOHN`. */
 function shareSurname(firstName: string, secondName: string): string[] {
   const [isFirstGiven, isSecondGiven] = [firstName, secondName].map((name) =>
     GIVEN_NAME_PATTERN.test(name),
@@ -99,10 +99,10 @@ function shareSurname(firstName: string, secondName: string): string[] {
     const surname = secondName.replace(GENERATION_PATTERN, '').split(' ').at(-1);
     return [`${firstName} ${surname}`, secondName];
   }
-  const isFirstFull = !isFirstGiven && firstName.includes(' ');
-  if (isFirstFull && isSecondGiven && !sharesWord(firstName, secondName)) {
-    const surname = /^.+?,|^\S+/.exec(firstName)?.[0];
-    return [firstName, `${surname} ${secondName}`];
+  // Without a comma, either end of the first name could be the surname.
+  const leadingSurname = /^.+?,/.exec(firstName)?.[0];
+  if (leadingSurname && isSecondGiven && !sharesWord(firstName, secondName)) {
+    return [firstName, `${leadingSurname} ${secondName}`];
   }
   return [firstName, secondName];
 }
