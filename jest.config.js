@@ -10,6 +10,7 @@ function createPlatformProject(platform, testMatch) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
+    clearMocks: true,
     resolver: 'react-native-worklets/jest/resolver',
     setupFilesAfterEnv: [CONSOLE_SETUP, '<rootDir>/test/setupNative.ts'],
     testMatch,
@@ -19,6 +20,7 @@ function createPlatformProject(platform, testMatch) {
 module.exports = {
   // The first screen test of a run also transforms React Native.
   testTimeout: 120_000,
+  maxWorkers: '100%',
   projects: [
     {
       displayName: 'node',

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { AS_IS_CLAUSE } from '../../src/domain/billOfSale/clauses';
+import { buildDeal, DEAL_ID } from '../builders';
 import { advanceToSaleDetails, scanTitlePhoto, skipScan } from '../dealFlow';
 import { readAllDeals } from '../faultInjection';
 import {
@@ -12,6 +13,10 @@ import {
   selectOption,
 } from '../interactions';
 import { renderApp } from '../renderApp';
+
+function renderSaleDetails() {
+  return renderApp({ deals: [buildDeal()], initialUrl: `/edit/${DEAL_ID}/sale` });
+}
 
 describe('Review', () => {
   it('check 3: a wrong check digit blocks Next until "Keep anyway"', async () => {
@@ -110,8 +115,7 @@ describe('Sale Details', () => {
   });
 
   it('names the cause of an ambiguous price', async () => {
-    await renderApp();
-    await advanceToSaleDetails();
+    await renderSaleDetails();
 
     await fillField('Price', '3.850');
 
@@ -119,8 +123,7 @@ describe('Sale Details', () => {
   });
 
   it('warns that a price of 0 prints as a gift', async () => {
-    await renderApp();
-    await advanceToSaleDetails();
+    await renderSaleDetails();
 
     await fillField('Price', '0');
 
@@ -128,16 +131,13 @@ describe('Sale Details', () => {
   });
 
   it('shows the as-is clause that the PDF prints', async () => {
-    await renderApp();
-
-    await advanceToSaleDetails();
+    await renderSaleDetails();
 
     expect(screen.getByText(AS_IS_CLAUSE)).toBeOnTheScreen();
   });
 
   it('stores the date chosen in the picker', async () => {
-    const dependencies = await renderApp();
-    await advanceToSaleDetails();
+    const dependencies = await renderSaleDetails();
     await pressButton(/^Date/);
 
     act(() => screen.getByTestId('date-picker').props.onChange('2025-12-31'));

@@ -29,10 +29,14 @@ jest.mock('expo-keep-awake', () => ({
 const SIGNATURES_URL = `/edit/${DEAL_ID}/signatures`;
 const PREVIEW_URL = `/deals/${DEAL_ID}/pdf`;
 
+function renderSignatures() {
+  const deal = buildDeal({ titlePhotoPath: `deals/${DEAL_ID}/title.jpg` });
+  return renderApp({ deals: [deal], initialUrl: SIGNATURES_URL });
+}
+
 describe('Signatures', () => {
   it('check 5: three points are rejected with "Signature too short"', async () => {
-    const dependencies = await renderApp();
-    await advanceToSignatures();
+    const dependencies = await renderSignatures();
     await pressButton('Use this signature');
 
     drawSignature(3);
@@ -44,12 +48,10 @@ describe('Signatures', () => {
   });
 
   it('asks the seller by name to adopt the cropped signature', async () => {
-    await renderApp();
-
-    await advanceToSignatures();
+    await renderSignatures();
 
     expect(
-      screen.getByText(/I, DANA WHITLOCK, confirm that this is my signature/),
+      screen.getByText(/I, Dana Whitlock, confirm that this is my signature/),
     ).toBeOnTheScreen();
   });
 
@@ -64,8 +66,7 @@ describe('Signatures', () => {
   });
 
   it('lets the seller sign on screen instead', async () => {
-    const dependencies = await renderApp();
-    await advanceToSignatures();
+    const dependencies = await renderSignatures();
 
     await pressButton('Sign on screen instead');
     await signOnPad();
@@ -75,9 +76,8 @@ describe('Signatures', () => {
   });
 
   it('crops from a second photo', async () => {
-    const { imageEditor } = await renderApp();
+    const { imageEditor } = await renderSignatures();
     const cropToPng = jest.spyOn(imageEditor, 'cropToPng');
-    await advanceToSignatures();
 
     await pressButton('Signed on the back? Add a photo');
     await pressButton('Take photo');
@@ -86,8 +86,7 @@ describe('Signatures', () => {
   });
 
   it('keeps the display awake only while the pad is open', async () => {
-    await renderApp();
-    await advanceToSignatures();
+    await renderSignatures();
     jest.mocked(activateKeepAwakeAsync).mockClear();
     jest.mocked(deactivateKeepAwake).mockClear();
 
