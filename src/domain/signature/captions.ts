@@ -6,6 +6,7 @@ import { getMedian, getPercentile } from './statistics';
 
 /** How far a caption extends below its line, in multiples of the line's thickness. */
 const MAX_CAPTION_DEPTH = 14;
+const MIN_LINE_WIDTH_PX = 2;
 /** How far a printed descender extends below the line, relative to a typical letter. */
 const MAX_LETTER_DEPTH_RATIO = 1.35;
 const MIN_LETTER_COUNT = 3;
@@ -21,10 +22,12 @@ function getDepth(runs: InkRun[], line: PrintedLine): number {
 
 /** Returns the letters printed under `line` and its own remnants, but no handwritten loop. */
 export function findCaption(components: InkRegion[], line: PrintedLine): InkRegion[] {
+  // Thresholding trims the soft edges of a line, which is much of a thin one.
+  const lineWidth = Math.max(line.thickness, MIN_LINE_WIDTH_PX);
   const candidates = components
     .filter(({ runs }) => runs.every(({ x, top }) => top >= getLineY(line, x) - line.thickness - 1))
     .map((component) => ({ component, depth: getDepth(component.runs, line) }))
-    .filter(({ depth }) => depth <= MAX_CAPTION_DEPTH * line.thickness);
+    .filter(({ depth }) => depth <= MAX_CAPTION_DEPTH * lineWidth);
   const remnantDepth = line.thickness + 1;
   const letterDepths = candidates.map(({ depth }) => depth).filter((depth) => depth > remnantDepth);
   const maxDepth =

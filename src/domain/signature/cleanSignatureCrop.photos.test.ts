@@ -64,3 +64,18 @@ it.each([
 ])('returns null for the security pattern of %s', async (fileName, cropRect) => {
   expect(await cleanPhotoCrop(fileName, cropRect)).toBeNull();
 });
+
+it('removes the caption under a line that is one pixel thick', async () => {
+  const { levels } = await measureSignature('california-clear.jpg', {
+    x: 800,
+    y: 1018,
+    w: 272,
+    h: 105,
+  });
+
+  // Only one descender reaches the rows of the caption.
+  const bottomLevels = levels.subarray(levels.length * 0.8);
+  expect(bottomLevels.filter((level) => level < 255).length / bottomLevels.length).toBeLessThan(
+    0.05,
+  );
+});

@@ -5,7 +5,7 @@ export const MIN_CROP_WIDTH_PX = 40;
 export const MIN_CROP_HEIGHT_PX = 20;
 
 /** Bounds the time that `cleanSignatureCrop` blocks the JavaScript thread. */
-export const MAX_OUTPUT_PIXEL_COUNT = 40_000;
+export const MAX_OUTPUT_PIXEL_COUNT = 28_000;
 /** Enlarging a small crop before thresholding gives it smoother edges. */
 const MAX_OUTPUT_SCALE = 2;
 

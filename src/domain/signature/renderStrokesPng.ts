@@ -9,7 +9,7 @@ const MAX_PIXELS_PER_POINT = 3;
 /** Bounds the encoding time. A signature printed 2 inches wide still has about 300 dpi. */
 const MAX_PIXEL_COUNT = 110_000;
 /** Bounds the drawing time, which is proportional to the area that the pen covers. */
-const MAX_INK_PIXEL_COUNT = 60_000;
+const MAX_INK_PIXEL_COUNT = 45_000;
 const FLATTENING_TOLERANCE_PX = 0.2;
 
 function getBounds(points: Point[]): Point & Size {
