@@ -1,6 +1,6 @@
 import type { Dependencies } from './dependencies';
 import { logHandledError } from './logHandledError';
-import { analyzeTitleText } from '../domain/title/parseTitleText';
+import { analyzeTitleText, warmUpTitleParser } from '../domain/title/parseTitleText';
 import type { TitleAnalysis } from '../domain/title/titleFields';
 
 export type TitleScanResult =
@@ -13,7 +13,10 @@ export async function scanTitle(
 ): Promise<TitleScanResult> {
   let textBlocks: string[];
   try {
-    textBlocks = await titleReader.recognizeText(photoUri);
+    const recognition = titleReader.recognizeText(photoUri);
+    // Recognition runs on a native thread meanwhile.
+    warmUpTitleParser();
+    textBlocks = await recognition;
   } catch (error) {
     logHandledError(error);
     return { kind: 'readerFailed' };

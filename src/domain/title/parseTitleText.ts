@@ -94,3 +94,13 @@ export function analyzeTitleText(textBlocks: string[]): TitleAnalysis {
 export function parseTitleText(textBlocks: string[]): TitleFields {
   return analyzeTitleText(textBlocks).fields;
 }
+
+/** Pays the cost of the first parse early: the VIN table, the label index and the patterns. */
+export function warmUpTitleParser(): void {
+  analyzeTitleText([
+    'VIN YEAR MAKE MODEL',
+    '1FAFP404X1F000001 2001 FORD MUST',
+    'ODOMETER 1000',
+    'OWNER\nJANE DOE\n1 MAIN ST\nRENO NV 89501',
+  ]);
+}
