@@ -1,8 +1,8 @@
 import type { Route } from '@playwright/test';
 import sharp from 'sharp';
 
-import { HONDA_PHOTO_PATH } from '../support/AppPage';
 import type { Scenario } from './scenario';
+import { HONDA_PHOTO_PATH } from '../support/AppPage';
 
 export const visitScannedDeal: Scenario = async (app, inspectState) => {
   const { page, t } = app;
@@ -76,6 +76,24 @@ export const visitScanFailures: Scenario = async (app, inspectState) => {
   await app.pressButton(t.scan.typeFields);
   await app.pressButton(t.barcode.titles.vin);
   await inspectState('barcode-camera-denied', t.barcode.deniedMessage);
+};
+
+export const visitCoOwnedTitle: Scenario = async (app, inspectState) => {
+  const { page, t } = app;
+  await page.setContent(`<pre style="font: 20px/2 sans-serif">
+    OWNER
+    DANA WHITLOCK AND
+    NADIA STOLTZ
+    1420 ALDER ST
+    AUSTIN TX 78745</pre>`);
+  const photo = { name: 'title.png', mimeType: 'image/png', buffer: await page.screenshot() };
+
+  await page.goto('/');
+  await app.pressButton(t.home.scanTitle);
+  await app.chooseFile(t.scan.choosePhoto, photo);
+  await inspectState('review-co-owner', t.review.coOwnerTitle);
+  await app.pressButton(t.review.addCoOwner);
+  await inspectState('review-second-seller', t.deal.roles.coSeller);
 };
 
 export const visitDealerDeal: Scenario = async (app, inspectState) => {

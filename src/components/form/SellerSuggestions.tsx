@@ -1,4 +1,5 @@
 import { useDealEditor } from '../../contexts/DealEditorContext';
+import { useToast } from '../../contexts/ToastContext';
 import { getPartyName } from '../../domain/deal/party';
 import {
   canFillFromProfile,
@@ -51,7 +52,15 @@ export function CoOwnerNotice() {
   const coOwnerName = useDealEditor(({ form }) =>
     form.roles.includes('coSeller') ? '' : form.suggestedCoSellerName,
   );
+  const showToast = useToast();
   if (coOwnerName === '') return null;
+
+  // The new section is at the end of the form, out of view.
+  function addCoOwner() {
+    editForm(acceptSuggestedCoSeller);
+    showToast(t.review.coOwnerAdded(coOwnerName));
+  }
+
   return (
     <Notice
       tone="info"
@@ -60,11 +69,7 @@ export function CoOwnerNotice() {
       message={t.review.coOwnerMessage(coOwnerName)}
     >
       <Columns>
-        <Button
-          label={t.review.addCoOwner}
-          isCompact
-          onPress={() => editForm(acceptSuggestedCoSeller)}
-        />
+        <Button label={t.review.addCoOwner} isCompact onPress={addCoOwner} />
         <Button
           label={t.review.dismissCoOwner}
           variant="text"

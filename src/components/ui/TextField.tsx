@@ -13,6 +13,10 @@ import { useColors } from '../../hooks/useColors';
 import { radius, spacing } from '../../theme/spacing';
 import { fontFamilies } from '../../theme/typography';
 
+const MAX_FONT_SCALE = 2;
+/** Keeps all 17 characters of a VIN in view. */
+const MAX_MONO_FONT_SCALE = 1.4;
+
 export type KeyboardOptions = Pick<
   TextInputProps,
   'autoCapitalize' | 'autoCorrect' | 'inputMode' | 'multiline'
@@ -58,7 +62,7 @@ export function TextField({
           accessibilityHint={message?.text}
           autoComplete="off"
           autoCorrect={false}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={font === 'mono' ? MAX_MONO_FONT_SCALE : MAX_FONT_SCALE}
           error={message?.tone === 'error'}
           outlineColor={hasWarning ? colors.warning : colors.outline}
           activeOutlineColor={hasWarning ? colors.warning : colors.onPrimaryContainer}

@@ -54,5 +54,6 @@ export const review = {
   coOwnerMessage: (name: string) =>
     `${name} may need to sign too, or the DMV can turn the sale away.`,
   addCoOwner: 'Add as seller',
+  coOwnerAdded: (name: string) => `${name} is now the second seller`,
   dismissCoOwner: 'Not selling',
 };

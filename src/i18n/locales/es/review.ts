@@ -57,5 +57,6 @@ export const review: typeof englishReview = {
   coOwnerMessage: (name) =>
     `Puede que ${name} también deba firmar para que el DMV acepte la venta.`,
   addCoOwner: 'Agregar',
+  coOwnerAdded: (name) => `Se agregó a ${name} como segundo vendedor`,
   dismissCoOwner: 'No vende',
 };
