@@ -8,11 +8,20 @@ function repeatToLength(text: string, length: number) {
   return `${text.repeat(length).slice(0, length - 1)}Z`;
 }
 
-async function completeTypedDeal(app: AppPage, { sellerName = 'Dana Whitlock', buyerName = 'Marcus Bell', notes = '' } = {}) {
+async function completeTypedDeal(
+  app: AppPage,
+  { sellerName = 'Dana Whitlock', buyerName = 'Marcus Bell', notes = '' } = {},
+) {
   await app.skipScan();
   await app.fillField('VIN', '1HGCM82633A004352');
   await app.fillField('Odometer', '148220');
-  await app.fillParty('seller', { name: sellerName, address1: '1420 Alder Row', city: 'Austin', state: 'TX', zip: '78745' });
+  await app.fillParty('seller', {
+    name: sellerName,
+    address1: '1420 Alder Row',
+    city: 'Austin',
+    state: 'TX',
+    zip: '78745',
+  });
   await app.pressButton('Next');
   await app.fillParty('buyer', { name: buyerName, phone: '512-555-0142', licenseNo: '40218877' });
   await app.fillField('Price', '3850');
@@ -48,7 +57,17 @@ test('a title photo becomes a signed, shared one-page PDF', async () => {
   const pdf = await readPdf(bytes);
   expect(fileName).toBe('Bill-of-Sale-2003-Honda-Accord-004352.pdf');
   expect(pdf.pageCount).toBe(1);
-  for (const expectedText of ['State of Washington', '1HGCM82633A004352', 'WHITLOCK, THOMAS MINH', 'Marcus Bell', '$3,850.00', '148,220', 'AS IS', 'Adopted from the title', 'Signed on screen']) {
+  for (const expectedText of [
+    'State of Washington',
+    '1HGCM82633A004352',
+    'WHITLOCK, THOMAS MINH',
+    'Marcus Bell',
+    '$3,850.00',
+    '148,220',
+    'AS IS',
+    'Adopted from the title',
+    'Signed on screen',
+  ]) {
     expect(pdf.text).toContain(expectedText);
   }
 });
@@ -62,7 +81,8 @@ test('the longest names and notes still print on one page', async () => {
   const pdf = await readPdf((await app.shareFile('Share')).bytes);
 
   expect(pdf.pageCount).toBe(1);
-  for (const expectedText of [sellerName, buyerName, notes]) expect(pdf.text).toContain(expectedText);
+  for (const expectedText of [sellerName, buyerName, notes])
+    expect(pdf.text).toContain(expectedText);
 });
 
 test('a price edited after signing is shared with a statement of the change', async () => {
@@ -95,4 +115,13 @@ test('Next scrolls to the first error', async () => {
   await app.pressButton('Next');
 
   await expect(app.getText("Enter the seller's name")).toBeInViewport();
+});
+
+test('editing a section scrolls to it', async ({ page }) => {
+  await page.goto('/?samples=1');
+  await app.pressRow('Completed');
+
+  await app.pressButton('Edit seller');
+
+  await expect(app.getField('Seller name')).toBeInViewport();
 });
