@@ -1,10 +1,10 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTranslations } from '../../hooks/useTranslations';
 import { spacing } from '../../theme/spacing';
 import { TitleIllustration } from '../TitleIllustration';
-import { Button, Icon, MessageView, Text } from '../ui';
+import { Button, MessageView, PrivacyNote } from '../ui';
 
 export function EmptyHistory({ onNewDeal }: { onNewDeal: () => void }) {
   const t = useTranslations();
@@ -17,12 +17,7 @@ export function EmptyHistory({ onNewDeal }: { onNewDeal: () => void }) {
         message={t.home.emptyMessage}
       >
         <Button label={t.home.scanTitle} icon="scan-outline" onPress={onNewDeal} />
-        <View style={styles.note}>
-          <Icon name="lock-closed-outline" size={14} color="hint" />
-          <Text variant="caption" color="hint" style={styles.noteText}>
-            {t.home.offlineNote}
-          </Text>
-        </View>
+        <PrivacyNote text={t.home.offlineNote} isCentered />
       </MessageView>
     </ScrollView>
   );
@@ -30,6 +25,4 @@ export function EmptyHistory({ onNewDeal }: { onNewDeal: () => void }) {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: spacing.lg },
-  note: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
-  noteText: { flexShrink: 1 },
 });
