@@ -1,8 +1,8 @@
 import { expect, test } from '@playwright/test';
 
-import { MAX_TEXT_LENGTHS } from '../src/domain/deal/limits';
 import { AppPage } from './support/AppPage';
 import { readPdf } from './support/readPdf';
+import { MAX_TEXT_LENGTHS } from '../src/domain/deal/limits';
 
 function repeatToLength(text: string, length: number) {
   return `${text.repeat(length).slice(0, length - 1)}Z`;

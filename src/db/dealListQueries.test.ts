@@ -1,7 +1,7 @@
+import { PAGE_SIZE, readDealPage, readDealTotals, readSaleYears } from './dealListQueries';
 import { buildCompletedDeal, buildDeal } from '../../test/builders';
 import { createTestDependencies } from '../../test/testDependencies';
 import { NO_FILTER } from '../domain/deal/dealList';
-import { PAGE_SIZE, readDealPage, readDealTotals, readSaleYears } from './dealListQueries';
 
 describe('search', () => {
   const DEALS = [

@@ -1,6 +1,6 @@
+import { readDeal } from './dealRepository';
 import { buildCompletedDeal, DEAL_ID } from '../../test/builders';
 import { createTestDependencies } from '../../test/testDependencies';
-import { readDeal } from './dealRepository';
 
 it('reads back every field that was written', async () => {
   const deal = buildCompletedDeal({

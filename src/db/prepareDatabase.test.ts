@@ -1,5 +1,5 @@
-import { createSqlJsDatabase } from '../../test/sqlJsDatabase';
 import { prepareDatabase } from './prepareDatabase';
+import { createSqlJsDatabase } from '../../test/sqlJsDatabase';
 
 it('refuses a database from a newer version of the app', async () => {
   const database = await createSqlJsDatabase();

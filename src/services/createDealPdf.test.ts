@@ -1,6 +1,6 @@
+import { createDealPdf, ensureCurrentPdf } from './createDealPdf';
 import { buildCompletedDeal, buildDeal, buildSignedDeal, DEAL_ID } from '../../test/builders';
 import { createTestDependencies } from '../../test/testDependencies';
-import { createDealPdf, ensureCurrentPdf } from './createDealPdf';
 
 describe('createDealPdf', () => {
   it('rejects an unsigned deal', async () => {

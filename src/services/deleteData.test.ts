@@ -1,8 +1,8 @@
-import { buildCompletedDeal, buildParty, DEAL_ID } from '../../test/builders';
-import { createTestDependencies } from '../../test/testDependencies';
 import { getPdfAllowance, recordFirstPdf } from './billing/pdfAllowance';
 import { cleanUpStorage, deleteAllData, deleteDeal } from './deleteData';
 import { loadSellerProfile, saveSellerProfile } from './sellerProfile';
+import { buildCompletedDeal, buildParty, DEAL_ID } from '../../test/builders';
+import { createTestDependencies } from '../../test/testDependencies';
 
 describe.each([
   ['deleteDeal', (dependencies) => deleteDeal(dependencies, DEAL_ID)],

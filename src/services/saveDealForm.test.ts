@@ -1,9 +1,9 @@
-import { buildCompletedDeal, buildDeal, buildForm, DEAL_ID } from '../../test/builders';
-import { DRAWN_SIGNATURE } from '../../test/signatureImages';
-import { createTestDependencies } from '../../test/testDependencies';
 import { loadDeal } from './dealStorage';
 import { saveDealForm } from './saveDealForm';
 import { saveSignature } from './saveSignature';
+import { buildCompletedDeal, buildDeal, buildForm, DEAL_ID } from '../../test/builders';
+import { DRAWN_SIGNATURE } from '../../test/signatureImages';
+import { createTestDependencies } from '../../test/testDependencies';
 
 it('rejects an invalid form for a completed deal', async () => {
   const dependencies = await createTestDependencies([buildCompletedDeal()]);

@@ -1,12 +1,12 @@
+import { createDealPdf, ensureCurrentPdf } from './createDealPdf';
+import { saveDealPhoto } from './dealPhotos';
+import { deleteDeal } from './deleteData';
+import { saveSignature } from './saveSignature';
 import { buildCompletedDeal, buildSignedDeal, DEAL_ID } from '../../test/builders';
 import { collectFaultOutcomes, FAULT_MODES, type FaultOutcome } from '../../test/faultInjection';
 import { DRAWN_SIGNATURE } from '../../test/signatureImages';
 import { createTestDependencies } from '../../test/testDependencies';
 import { getDealTerms } from '../domain/deal/dealTerms';
-import { createDealPdf, ensureCurrentPdf } from './createDealPdf';
-import { saveDealPhoto } from './dealPhotos';
-import { deleteDeal } from './deleteData';
-import { saveSignature } from './saveSignature';
 
 const OTHER_DEAL = buildCompletedDeal({ id: 'other' });
 

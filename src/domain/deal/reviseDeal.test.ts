@@ -1,5 +1,5 @@
-import { buildCompletedDeal, buildDeal, buildParty, buildSignedDeal } from '../../../test/builders';
 import { reviseDeal } from './reviseDeal';
+import { buildCompletedDeal, buildDeal, buildParty, buildSignedDeal } from '../../../test/builders';
 
 const NOW = new Date('2027-01-09T12:00:00Z');
 const { signatures, parties } = buildSignedDeal();

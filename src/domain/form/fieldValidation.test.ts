@@ -1,5 +1,5 @@
-import { buildForm } from '../../../test/builders';
 import { validateField } from './fieldValidation';
+import { buildForm } from '../../../test/builders';
 
 const CURRENT_YEAR = new Date().getFullYear();
 

@@ -1,5 +1,5 @@
-import { buildDeal, buildForm } from '../../../test/builders';
 import { createDealForm, formatFieldInput, parseDealForm } from './formConversion';
+import { buildDeal, buildForm } from '../../../test/builders';
 
 it('converts a deal to a form and back unchanged', () => {
   const deal = buildDeal({ coBuyer: { name: 'Ana Peña' }, salePrice: 385_005, notes: 'One\nTwo' });

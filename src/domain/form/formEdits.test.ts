@@ -1,6 +1,6 @@
-import { buildCompletedDeal, buildEmptyForm } from '../../../test/builders';
 import { createDealForm } from './formConversion';
 import { setFieldValues } from './formEdits';
+import { buildCompletedDeal, buildEmptyForm } from '../../../test/builders';
 
 const ACCORD_VIN = '1HGCM82633A004352';
 

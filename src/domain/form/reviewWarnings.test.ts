@@ -1,7 +1,7 @@
-import { buildEmptyForm, buildForm } from '../../../test/builders';
 import { setFieldValues } from './formEdits';
 import { confirmWarning, isWarningPending } from './reviewWarnings';
 import { applyTitleScan } from './scanEdits';
+import { buildEmptyForm, buildForm } from '../../../test/builders';
 
 const scannedForm = applyTitleScan(buildEmptyForm(), {
   fields: { vin: '1HGCM82633A004352', odometer: 104_065 },
