@@ -38,7 +38,7 @@ export const deal = {
     name: 'Name',
     businessName: 'Business name',
     address1: 'Address',
-    address2: 'Apt/unit',
+    address2: 'Apt.',
     city: 'City',
     state: 'State',
     zip: 'ZIP',

@@ -42,7 +42,7 @@ export const review = {
       title: 'Is it a trailer, or rated over 16,000\u00a0lb?',
       message:
         'This vehicle is too new to be exempt by age. Otherwise federal law requires its mileage.',
-      fix: 'No, state mileage',
+      fix: "No, it isn't",
       confirm: 'Yes, it is',
     },
   },
