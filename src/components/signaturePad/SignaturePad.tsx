@@ -6,7 +6,7 @@ import Svg from 'react-native-svg';
 import { StrokePath } from './StrokePath';
 import type { Point } from '../../domain/geometry';
 import { extendLastStroke, type Stroke, STROKE_WIDTH } from '../../domain/signature/strokes';
-import { clamp } from '../../domain/viewport/clamp';
+import { clampNumber } from '../../domain/viewport/clampNumber';
 import { useColors } from '../../hooks/useColors';
 import { useTranslations } from '../../hooks/useTranslations';
 import { fixedColors } from '../../theme/colors';
@@ -49,8 +49,8 @@ export function SignaturePad({
   const drawGesture = useMemo(() => {
     // Ink outside the pad would be invisible to the signer, yet printed.
     const clampToPad = ({ x, y }: Point) => ({
-      x: clamp(x, STROKE_WIDTH, padWidth - STROKE_WIDTH),
-      y: clamp(y, STROKE_WIDTH, PAD_HEIGHT - STROKE_WIDTH),
+      x: clampNumber(x, STROKE_WIDTH, padWidth - STROKE_WIDTH),
+      y: clampNumber(y, STROKE_WIDTH, PAD_HEIGHT - STROKE_WIDTH),
     });
     // Activating at zero distance takes the touch before the enclosing ScrollView can.
     return Gesture.Pan()

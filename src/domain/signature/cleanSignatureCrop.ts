@@ -9,7 +9,7 @@ import { findInkRuns, type InkRun } from './inkRuns';
 import { decodeBrightness, encodeInkPng } from './pngCodec';
 import { eraseLine, findPrintedLine, type PrintedLine } from './printedLines';
 import { getPercentile } from './statistics';
-import { clamp } from '../viewport/clamp';
+import { clampNumber } from '../viewport/clampNumber';
 
 const MIN_INK_THRESHOLD = 60;
 const MAX_INK_THRESHOLD = 120;
@@ -24,7 +24,7 @@ const MARGIN_PX = 6;
 
 function getInkThreshold(contrast: GrayImage): number {
   const patternPeak = PATTERN_PEAK_RATIO * getPercentile(contrast.pixels, PATTERN_PERCENTILE);
-  return clamp(patternPeak, MIN_INK_THRESHOLD, MAX_INK_THRESHOLD);
+  return clampNumber(patternPeak, MIN_INK_THRESHOLD, MAX_INK_THRESHOLD);
 }
 
 function separateLines(runs: InkRun[], cropSize: Size) {

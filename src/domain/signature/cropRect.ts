@@ -1,5 +1,5 @@
 import type { CropRect, Size } from '../geometry';
-import { clamp } from '../viewport/clamp';
+import { clampNumber } from '../viewport/clampNumber';
 
 export const MIN_CROP_WIDTH_PX = 40;
 export const MIN_CROP_HEIGHT_PX = 20;
@@ -17,11 +17,11 @@ const INITIAL_CENTER_Y_RATIO = 0.7;
 /** Rounds `cropRect` to whole pixels and moves it into the image, shrinking it only to fit. */
 export function clampCropRect(cropRect: CropRect, imageSize: Size): CropRect {
   'worklet';
-  const w = clamp(Math.round(cropRect.w), 1, imageSize.width);
-  const h = clamp(Math.round(cropRect.h), 1, imageSize.height);
+  const w = clampNumber(Math.round(cropRect.w), 1, imageSize.width);
+  const h = clampNumber(Math.round(cropRect.h), 1, imageSize.height);
   return {
-    x: clamp(Math.round(cropRect.x), 0, imageSize.width - w),
-    y: clamp(Math.round(cropRect.y), 0, imageSize.height - h),
+    x: clampNumber(Math.round(cropRect.x), 0, imageSize.width - w),
+    y: clampNumber(Math.round(cropRect.y), 0, imageSize.height - h),
     w,
     h,
   };

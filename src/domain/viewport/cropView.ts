@@ -3,7 +3,7 @@
  * inside the image, wholly visible, and at least the minimum crop size.
  */
 import type { CropRect, Point } from '../geometry';
-import { clamp } from './clamp';
+import { clampNumber } from './clampNumber';
 import type { Corner } from './dragTarget';
 import {
   centerPhoto,
@@ -46,11 +46,11 @@ function getVisibleRect(transform: PhotoTransform, layout: ViewportLayout): Crop
 export function constrainCrop({ cropRect, transform }: CropView, layout: ViewportLayout): CropView {
   'worklet';
   const visibleRect = getVisibleRect(transform, layout);
-  const w = clamp(cropRect.w, MIN_CROP_WIDTH_PX, visibleRect.w);
-  const h = clamp(cropRect.h, MIN_CROP_HEIGHT_PX, visibleRect.h);
+  const w = clampNumber(cropRect.w, MIN_CROP_WIDTH_PX, visibleRect.w);
+  const h = clampNumber(cropRect.h, MIN_CROP_HEIGHT_PX, visibleRect.h);
   const center = getCropCenter(cropRect);
-  const x = clamp(center.x - w / 2, visibleRect.x, visibleRect.x + visibleRect.w - w);
-  const y = clamp(center.y - h / 2, visibleRect.y, visibleRect.y + visibleRect.h - h);
+  const x = clampNumber(center.x - w / 2, visibleRect.x, visibleRect.x + visibleRect.w - w);
+  const y = clampNumber(center.y - h / 2, visibleRect.y, visibleRect.y + visibleRect.h - h);
   return { cropRect: { x, y, w, h }, transform };
 }
 
@@ -60,8 +60,8 @@ function revealCrop({ cropRect, transform }: CropView, layout: ViewportLayout): 
   const { viewportSize, padding } = layout;
   const box = getViewportRect(cropRect, transform);
   const translation = {
-    x: clamp(box.x, padding, viewportSize.width - padding - box.width) - box.x,
-    y: clamp(box.y, padding, viewportSize.height - padding - box.height) - box.y,
+    x: clampNumber(box.x, padding, viewportSize.width - padding - box.width) - box.x,
+    y: clampNumber(box.y, padding, viewportSize.height - padding - box.height) - box.y,
   };
   return constrainCrop({ cropRect, transform: panPhoto(transform, translation, layout) }, layout);
 }
@@ -124,12 +124,12 @@ export function resizeCrop(
   const visibleRect = getVisibleRect(transform, layout);
   const widthToEdge = isLeft ? cropRect.x + cropRect.w : layout.imageSize.width - cropRect.x;
   const heightToEdge = isTop ? cropRect.y + cropRect.h : layout.imageSize.height - cropRect.y;
-  const w = clamp(
+  const w = clampNumber(
     cropRect.w + widthChange,
     MIN_CROP_WIDTH_PX,
     Math.min(widthToEdge, visibleRect.w),
   );
-  const h = clamp(
+  const h = clampNumber(
     cropRect.h + heightChange,
     MIN_CROP_HEIGHT_PX,
     Math.min(heightToEdge, visibleRect.h),

@@ -1,6 +1,6 @@
 /** The geometry of a zoomable photo. Gestures call these worklets on the UI thread. */
 import type { CropRect, Point, Size } from '../geometry';
-import { clamp } from './clamp';
+import { clampNumber } from './clampNumber';
 
 /** Maps an image pixel to a viewport point: `pixel * scale + offset`. */
 export interface PhotoTransform {
@@ -42,7 +42,9 @@ function clampScale(scale: number, layout: ViewportLayout): number {
 /** `freeLength` is the length of the viewport minus that of the scaled photo, on one axis. */
 function clampOffset(offset: number, freeLength: number, padding: number): number {
   'worklet';
-  return freeLength >= 2 * padding ? freeLength / 2 : clamp(offset, freeLength - padding, padding);
+  return freeLength >= 2 * padding
+    ? freeLength / 2
+    : clampNumber(offset, freeLength - padding, padding);
 }
 
 /** Returns the transform within bounds that shows `imagePoint` nearest to `viewportPoint`. */
